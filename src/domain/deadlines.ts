@@ -1,0 +1,116 @@
+import { type CalendarDate, countDaysBetween } from './calendarDate';
+import { listUnfiledChanges } from './changes';
+import { compareClientNames } from './clientSearch';
+import {
+  type DeadlineState,
+  getChangeNoticeDueDate,
+  getDeadlineState,
+  getFiscalReportDueDate,
+  getRenewalDueDate,
+} from './deadlineRules';
+import { hasPeriodEnded, listUnfiledPeriodEnds } from './fiscalPeriods';
+import { getLicenseTerm } from './renewal';
+import type { ClientCase, DeadlineKind, FilingTarget } from './types';
+
+/** An unfiled obligation. It is derived from a case and the current date, and never stored. */
+export interface Deadline extends FilingTarget {
+  clientCase: ClientCase;
+  dueDate: CalendarDate;
+  daysLeft: number;
+  state: DeadlineState;
+  /** For a fiscal report, the number of later periods that have ended and are unfiled too. */
+  laterUnfiledCount: number;
+}
+
+const KIND_SORT_ORDER: Record<DeadlineKind, number> = { renewal: 0, change: 1, fiscal: 2 };
+
+function createDeadline(
+  clientCase: ClientCase,
+  { kind, periodKey }: FilingTarget,
+  dueDate: CalendarDate,
+  today: CalendarDate,
+): Deadline {
+  const daysLeft = countDaysBetween(today, dueDate);
+  return {
+    clientCase,
+    kind,
+    periodKey,
+    dueDate,
+    daysLeft,
+    state: getDeadlineState(daysLeft),
+    laterUnfiledCount: 0,
+  };
+}
+
+function createFiscalDeadline(
+  clientCase: ClientCase,
+  periodEnd: CalendarDate,
+  today: CalendarDate,
+): Deadline {
+  return createDeadline(
+    clientCase,
+    { kind: 'fiscal', periodKey: periodEnd },
+    getFiscalReportDueDate(periodEnd),
+    today,
+  );
+}
+
+function listRenewalAndChangeDeadlines(clientCase: ClientCase, today: CalendarDate): Deadline[] {
+  const deadlines = listUnfiledChanges(clientCase).map((change) => {
+    const dueDate = getChangeNoticeDueDate(change.changeDate, change.window);
+    return createDeadline(clientCase, { kind: 'change', periodKey: change.id }, dueDate, today);
+  });
+  const term = getLicenseTerm(clientCase);
+  if (term?.renewalFiledOn === null) {
+    const dueDate = getRenewalDueDate(term.expiryDate);
+    deadlines.push(
+      createDeadline(clientCase, { kind: 'renewal', periodKey: term.expiryDate }, dueDate, today),
+    );
+  }
+  return deadlines;
+}
+
+/** Returns a key that is unique among all clients' deadlines. */
+export function getDeadlineKey({ clientCase, kind, periodKey }: Deadline): string {
+  return `${clientCase.client.id}:${kind}:${periodKey}`;
+}
+
+/** Orders by due date, then renewal before change notice before fiscal report, then by client name. */
+export function compareDeadlines(left: Deadline, right: Deadline): number {
+  return (
+    left.daysLeft - right.daysLeft ||
+    KIND_SORT_ORDER[left.kind] - KIND_SORT_ORDER[right.kind] ||
+    compareClientNames(left.clientCase, right.clientCase)
+  );
+}
+
+/** Lists each client's open renewal, unfiled changes and oldest unfiled fiscal report, soonest first. */
+export function listOpenDeadlines(clientCases: readonly ClientCase[], today: CalendarDate): Deadline[] {
+  const deadlines: Deadline[] = [];
+  for (const clientCase of clientCases) {
+    deadlines.push(...listRenewalAndChangeDeadlines(clientCase, today));
+    const [oldestPeriodEnd, ...laterPeriodEnds] = listUnfiledPeriodEnds(clientCase, today);
+    if (oldestPeriodEnd === undefined) continue;
+    deadlines.push({
+      ...createFiscalDeadline(clientCase, oldestPeriodEnd, today),
+      laterUnfiledCount: laterPeriodEnds.filter((periodEnd) => hasPeriodEnded(periodEnd, today)).length,
+    });
+  }
+  return deadlines.sort(compareDeadlines);
+}
+
+/** Lists everything unfiled that is due by `lastDate`, with one entry per fiscal period, soonest first. */
+export function listDeadlinesDueBy(
+  clientCases: readonly ClientCase[],
+  lastDate: CalendarDate,
+  today: CalendarDate,
+): Deadline[] {
+  const deadlines: Deadline[] = [];
+  for (const clientCase of clientCases) {
+    deadlines.push(...listRenewalAndChangeDeadlines(clientCase, today));
+    for (const periodEnd of listUnfiledPeriodEnds(clientCase, lastDate)) {
+      deadlines.push(createFiscalDeadline(clientCase, periodEnd, today));
+    }
+  }
+  return deadlines.filter(({ dueDate }) => dueDate <= lastDate).sort(compareDeadlines);
+}

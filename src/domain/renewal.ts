@@ -1,0 +1,74 @@
+import { addMonths, type CalendarDate } from './calendarDate';
+import { getExpiryDate } from './deadlineRules';
+import { findFiledMark } from './filing';
+import type { Client, ClientCase } from './types';
+
+export interface LicenseTerm {
+  licenseDate: CalendarDate;
+  expiryDate: CalendarDate;
+  /** Non-null while the renewal is filed and the next term's license date has not been entered. */
+  renewalFiledOn: CalendarDate | null;
+}
+
+/** Why a client's next renewal is missing from the dashboard. */
+export type AttentionReason = 'licenseDateOutdated' | 'licenseDateMissing';
+
+export function getLicenseTerm(clientCase: ClientCase): LicenseTerm | null {
+  const { licenseDate } = clientCase.client;
+  if (licenseDate === null) return null;
+  const expiryDate = getExpiryDate(licenseDate);
+  const mark = findFiledMark(clientCase, { kind: 'renewal', periodKey: expiryDate });
+  return { licenseDate, expiryDate, renewalFiledOn: mark?.filedOn ?? null };
+}
+
+/** An engaged or retainer client without a license date has deadlines that are not tracked. */
+export function isLicenseDateExpected({ status, licenseDate }: Client): boolean {
+  return licenseDate === null && status !== 'prospect';
+}
+
+export function getAttentionReason(clientCase: ClientCase, today: CalendarDate): AttentionReason | null {
+  const term = getLicenseTerm(clientCase);
+  if (term === null) return clientCase.client.status === 'retainer' ? 'licenseDateMissing' : null;
+  return term.renewalFiledOn !== null && term.expiryDate < today ? 'licenseDateOutdated' : null;
+}
+
+function isCorrection(previousDate: CalendarDate, nextDate: CalendarDate): boolean {
+  return (
+    previousDate !== nextDate &&
+    nextDate < addMonths(previousDate, 12) &&
+    previousDate < addMonths(nextDate, 12)
+  );
+}
+
+function moveRenewalRecords(
+  clientCase: ClientCase,
+  previousKey: CalendarDate,
+  nextKey: CalendarDate,
+): ClientCase {
+  const movedMark = findFiledMark(clientCase, { kind: 'renewal', periodKey: previousKey });
+  // Marks are unique per period, so the moved mark replaces one that already has nextKey.
+  const replacedMark = movedMark && findFiledMark(clientCase, { kind: 'renewal', periodKey: nextKey });
+  return {
+    ...clientCase,
+    filedMarks: clientCase.filedMarks
+      .filter((mark) => mark !== replacedMark)
+      .map((mark) => (mark === movedMark ? { ...mark, periodKey: nextKey } : mark)),
+    checklists: clientCase.checklists.map((checklist) =>
+      checklist.procedure === 'renewal' && checklist.periodKey === previousKey
+        ? { ...checklist, periodKey: nextKey }
+        : checklist,
+    ),
+  };
+}
+
+/**
+ * Replaces the client of a case. Moving the license date by less than a year corrects the current term, so
+ * its renewal mark and checklist move with it. A larger move starts another term.
+ */
+export function replaceClient(clientCase: ClientCase, client: Client): ClientCase {
+  const previousDate = clientCase.client.licenseDate;
+  const nextDate = client.licenseDate;
+  const updatedCase = { ...clientCase, client };
+  if (previousDate === null || nextDate === null || !isCorrection(previousDate, nextDate)) return updatedCase;
+  return moveRenewalRecords(updatedCase, getExpiryDate(previousDate), getExpiryDate(nextDate));
+}
