@@ -1,0 +1,65 @@
+import { type ChecklistState, findChecklist, getChecklistState } from '../../domain/checklists';
+import { removeById, upsertById } from '../../domain/collections';
+import type { Checklist, ChecklistItem, Procedure } from '../../domain/types';
+import type { ActionContext } from '../actionContext';
+
+export interface ChecklistKey {
+  clientId: string;
+  procedure: Procedure;
+}
+
+export interface ChecklistActions {
+  toggleChecklistItem: (key: ChecklistKey, itemId: string) => Promise<void>;
+  saveCustomItem: (key: ChecklistKey, item: Omit<ChecklistItem, 'custom'>) => Promise<void>;
+  deleteCustomItem: (key: ChecklistKey, itemId: string) => Promise<void>;
+  /** Unchecks every item. Custom items remain. */
+  clearCheckedItems: (key: ChecklistKey) => Promise<void>;
+  /** Assigns the items that were checked for another period to the open one. */
+  keepCheckedItems: (key: ChecklistKey) => Promise<void>;
+}
+
+type ChecklistPatch = Partial<Pick<Checklist, 'items' | 'periodKey'>>;
+
+export function createChecklistActions({
+  store,
+  commitCase,
+  createId,
+  getTimestamp,
+}: ActionContext): ChecklistActions {
+  function commitChecklist(
+    { clientId, procedure }: ChecklistKey,
+    getPatch: (state: ChecklistState) => ChecklistPatch,
+  ): Promise<void> {
+    return commitCase(clientId, (clientCase) => {
+      const state = getChecklistState(clientCase, procedure, store.getState().today);
+      const checklist: Checklist = {
+        id: findChecklist(clientCase, procedure)?.id ?? createId(),
+        clientId,
+        procedure,
+        periodKey: state.periodKey,
+        items: state.items,
+        updatedAt: getTimestamp(),
+        ...getPatch(state),
+      };
+      return { ...clientCase, checklists: upsertById(clientCase.checklists, checklist) };
+    });
+  }
+
+  return {
+    toggleChecklistItem: (key, itemId) =>
+      commitChecklist(key, ({ items }) => ({
+        items: items.map((item) => (item.id === itemId ? { ...item, checked: !item.checked } : item)),
+      })),
+
+    saveCustomItem: (key, item) =>
+      commitChecklist(key, ({ items }) => ({ items: upsertById(items, { ...item, custom: true }) })),
+
+    deleteCustomItem: (key, itemId) =>
+      commitChecklist(key, ({ items }) => ({ items: removeById(items, itemId) })),
+
+    clearCheckedItems: (key) =>
+      commitChecklist(key, ({ items }) => ({ items: items.map((item) => ({ ...item, checked: false })) })),
+
+    keepCheckedItems: (key) => commitChecklist(key, ({ openPeriodKey }) => ({ periodKey: openPeriodKey })),
+  };
+}

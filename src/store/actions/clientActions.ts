@@ -1,0 +1,43 @@
+import type { CalendarDate } from '../../domain/calendarDate';
+import { removeFiledMark, setFiledMark } from '../../domain/filing';
+import { createClientCase, findClientCase, removeClient, updateClientCase } from '../../domain/records';
+import { replaceClient } from '../../domain/renewal';
+import type { ClientFields, FilingTarget } from '../../domain/types';
+import type { ActionContext } from '../actionContext';
+
+export interface ClientActions {
+  /** Updates the client `clientId`, or adds it if no client has that id. */
+  saveClient: (clientId: string, fields: ClientFields) => Promise<void>;
+  deleteClient: (clientId: string) => Promise<void>;
+  markFiled: (clientId: string, target: FilingTarget, filedOn: CalendarDate) => Promise<void>;
+  markUnfiled: (clientId: string, target: FilingTarget) => Promise<void>;
+}
+
+export function createClientActions({
+  commitRecords,
+  commitCase,
+  createId,
+  getTimestamp,
+}: ActionContext): ClientActions {
+  return {
+    saveClient: (clientId, fields) =>
+      commitRecords((records) => {
+        const updatedAt = getTimestamp();
+        if (findClientCase(records, clientId)) {
+          return updateClientCase(records, clientId, (clientCase) =>
+            replaceClient(clientCase, { ...clientCase.client, ...fields, updatedAt }),
+          );
+        }
+        const newCase = createClientCase({ ...fields, id: clientId, createdAt: updatedAt, updatedAt });
+        return { ...records, clientCases: [...records.clientCases, newCase] };
+      }),
+
+    deleteClient: (clientId) => commitRecords((records) => removeClient(records, clientId)),
+
+    markFiled: (clientId, target, filedOn) =>
+      commitCase(clientId, (clientCase) => setFiledMark(clientCase, target, filedOn, createId)),
+
+    markUnfiled: (clientId, target) =>
+      commitCase(clientId, (clientCase) => removeFiledMark(clientCase, target)),
+  };
+}
