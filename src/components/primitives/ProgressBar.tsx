@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+/** Decorative: text beside it states the value. `fraction` is clamped to [0, 1]. */
+export function ProgressBar({ fraction }: { fraction: number }): ReactNode {
+  const percent = Math.min(Math.max(fraction, 0), 1) * 100;
+  const fillStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%` as const) }));
+  return (
+    <View aria-hidden className="h-1.5 overflow-hidden rounded-full bg-border">
+      <Animated.View style={fillStyle}>
+        <View className="h-1.5 rounded-full bg-primary" />
+      </Animated.View>
+    </View>
+  );
+}

@@ -1,0 +1,7 @@
+export * from './calculate';
+export * from './casework';
+export * from './clients';
+export * from './common';
+export * from './deadlines';
+export * from './settings';
+export * from './terms';
