@@ -1,0 +1,101 @@
+import { type ReactNode, useState } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { DaysLeftText } from '../../../components/deadlines/DaysLeftText';
+import { FilingSheet } from '../../../components/deadlines/FilingSheet';
+import { Button } from '../../../components/primitives/Button';
+import { RowsCard } from '../../../components/primitives/Card';
+import { Icon } from '../../../components/primitives/Icon';
+import { Notice } from '../../../components/primitives/Notice';
+import { Text } from '../../../components/primitives/Text';
+import { type Deadline, getDeadlineKey, listOpenDeadlines } from '../../../domain/deadlines';
+import { getEarliestFilingDate } from '../../../domain/filing';
+import type { ClientCase } from '../../../domain/types';
+import { useToday } from '../../../hooks/useAppStore';
+import { formatClosedDayHint, formatDeadlineSubject } from '../../../i18n/labels';
+import { useLocale } from '../../../i18n/LocaleContext';
+import { useAppNavigation } from '../../../navigation/routes';
+
+function OpenDeadlineRow({
+  deadline,
+  onMarkFiled,
+}: {
+  deadline: Deadline;
+  onMarkFiled: () => void;
+}): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const { clientCase, kind, periodKey, dueDate, daysLeft } = deadline;
+  const clientId = clientCase.client.id;
+  const closedDayHint = formatClosedDayHint(locale, dueDate, today);
+
+  function openCasework(): void {
+    if (kind === 'change') navigation.navigate('ChangeEditor', { clientId, changeId: periodKey });
+    else navigation.navigate('Checklist', { clientId, procedure: kind });
+  }
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-2 py-3">
+      <Pressable
+        role="button"
+        accessibilityHint={t(kind === 'change' ? 'change.editTitle' : 'checklist.open')}
+        onPress={openCasework}
+        className="grow basis-1/2 active:opacity-60"
+      >
+        <View className="flex-row flex-wrap items-center gap-x-1">
+          <Text className="shrink font-strong text-subheading">{t(`kind.${kind}`)}</Text>
+          <Icon name="chevron-forward" size={16} />
+        </View>
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text className="shrink text-secondary">{locale.formatWeekdayDate(dueDate)}</Text>
+          <DaysLeftText daysLeft={daysLeft} />
+        </View>
+        <Text className="text-caption text-muted">{formatDeadlineSubject(locale, deadline, today)}</Text>
+        {closedDayHint ? <Text className="text-caption text-muted">{closedDayHint}</Text> : null}
+      </Pressable>
+      {getEarliestFilingDate(deadline) <= today && (
+        <Button
+          variant="pill"
+          label={t('filing.markFiled')}
+          accessibilityLabel={t('filing.markFiledFor', { subject: t(`kind.${kind}`) })}
+          onPress={onMarkFiled}
+        />
+      )}
+    </View>
+  );
+}
+
+export function OpenDeadlinesCard({ clientCase }: { clientCase: ClientCase }): ReactNode {
+  const { t } = useLocale();
+  const today = useToday();
+  const [filingDeadline, setFilingDeadline] = useState<Deadline | null>(null);
+  const deadlines = listOpenDeadlines([clientCase], today);
+  if (deadlines.length === 0) return null;
+
+  const isRenewalBlocked = deadlines.some(({ kind, state }) => kind !== 'renewal' && state === 'overdue');
+  return (
+    <>
+      <RowsCard>
+        {deadlines.map((deadline) => (
+          <View key={getDeadlineKey(deadline)}>
+            <OpenDeadlineRow deadline={deadline} onMarkFiled={() => setFilingDeadline(deadline)} />
+            {deadline.kind === 'renewal' && isRenewalBlocked && (
+              <View className="pb-3">
+                <Notice tone="warning" message={t('clientProfile.fileOverdueFirst')} />
+              </View>
+            )}
+          </View>
+        ))}
+      </RowsCard>
+      {filingDeadline && (
+        <FilingSheet
+          clientCase={clientCase}
+          target={filingDeadline}
+          onDismiss={() => setFilingDeadline(null)}
+        />
+      )}
+    </>
+  );
+}
