@@ -4,7 +4,7 @@ import type { CalendarDate } from './calendarDate';
 import { CHANGE_CATALOG } from './catalog';
 import { getChangeFiledOn, getChangeTarget } from './changes';
 import { getFilingDateError } from './filing';
-import type { ChangeEntry, ClientCase, FilingWindow } from './types';
+import type { ChangeEntry, ChangeFields, ClientCase, FilingWindow } from './types';
 import { type FieldErrors, getFieldErrors, mediumTextSchema } from './validation';
 
 /** The contents of the change editor. */
@@ -18,7 +18,7 @@ export interface ChangeDraft extends Pick<ChangeEntry, 'category' | 'description
   selectedFiledOn: CalendarDate | null;
 }
 
-interface ResolvedChange extends Omit<ChangeEntry, 'id' | 'clientId'> {
+interface ResolvedChange extends ChangeFields {
   filedOn: CalendarDate | null;
 }
 

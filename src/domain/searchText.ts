@@ -1,6 +1,6 @@
 const KATAKANA_PATTERN = /[ァ-ヶ]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
-const DASH_PATTERN = /[‐‑‒–—―−ー]/g;
+export const DASH_PATTERN = /[‐‑‒–—―−ー]/g;
 const SPACE_AND_BRACKET_PATTERN = /[\s()[\]{}<>「」『』【】〔〕〈〉《》]/g;
 
 /** Removes differences of width, letter case, kana script, spacing, brackets and dash character. */

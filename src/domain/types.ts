@@ -92,6 +92,8 @@ export interface ChangeEntry {
   window: FilingWindow;
 }
 
+export type ChangeFields = Omit<ChangeEntry, 'id' | 'clientId'>;
+
 export interface ChecklistItem {
   id: string;
   /** Empty for a template item, whose label is read from the catalog in the current language. */

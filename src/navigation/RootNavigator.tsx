@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { useAppStore } from '../hooks/useAppStore';
 import { ChangeEditorScreen } from '../screens/clients/change/ChangeEditorScreen';
 import { ClientEditorScreen } from '../screens/clients/editor/ClientEditorScreen';
+import { ImportPasteScreen } from '../screens/clients/import/ImportPasteScreen';
+import { ImportPreviewScreen } from '../screens/clients/import/ImportPreviewScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import { FeeDefaultsScreen } from '../screens/settings/feeDefaults/FeeDefaultsScreen';
 import { createNavigationTheme } from '../theme/libraryThemes';
@@ -35,6 +37,8 @@ export function RootNavigator(): ReactNode {
               getId={({ params }) => params.changeId}
             />
             <Stack.Screen name="FeeDefaults" component={FeeDefaultsScreen} />
+            <Stack.Screen name="ImportPaste" component={ImportPasteScreen} />
+            <Stack.Screen name="ImportPreview" component={ImportPreviewScreen} />
           </>
         ) : (
           <Stack.Screen name="Welcome" component={WelcomeScreen} />

@@ -12,6 +12,7 @@ import { ScheduleEditorScreen } from '../screens/deadlines/schedule/ScheduleEdit
 import { YearAheadScreen } from '../screens/deadlines/yearAhead/YearAheadScreen';
 import { AppInfoScreen } from '../screens/settings/about/AppInfoScreen';
 import { DisclaimerScreen } from '../screens/settings/about/DisclaimerScreen';
+import { RegisterExportScreen } from '../screens/settings/export/RegisterExportScreen';
 import { SettingsScreen } from '../screens/settings/home/SettingsScreen';
 import { STACK_SCREEN_OPTIONS, type TabName, type TabStackParams } from './routes';
 
@@ -36,6 +37,7 @@ export function TabStack({ route }: { route: { name: TabName } }): ReactNode {
       <Stack.Screen name="QuoteEditor" component={QuoteEditorScreen} />
       <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
       <Stack.Screen name="AppInfo" component={AppInfoScreen} />
+      <Stack.Screen name="RegisterExport" component={RegisterExportScreen} />
     </Stack.Navigator>
   );
 }

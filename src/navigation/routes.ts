@@ -15,6 +15,7 @@ export type TabStackParams = {
   QuoteEditor: { clientId?: string; quoteId?: string };
   Disclaimer: undefined;
   AppInfo: undefined;
+  RegisterExport: undefined;
 };
 
 export type TabName = 'clients' | 'deadlines' | 'calculate' | 'settings';
@@ -32,6 +33,8 @@ export type RootStackParams = {
   };
   ChangeEditor: { clientId: string; changeId?: string };
   FeeDefaults: undefined;
+  ImportPaste: undefined;
+  ImportPreview: undefined;
 };
 
 type AppParams = TabStackParams & RootStackParams;

@@ -15,6 +15,8 @@ export interface UiState {
   clientQuery: string;
   statusFilter: StatusFilter;
   kindFilter: KindFilter;
+  /** The table that the import preview shows. */
+  pastedText: string;
   snackbarMessage: SnackbarMessage | null;
 }
 
@@ -33,6 +35,7 @@ export const INITIAL_UI_STATE: UiState = {
   clientQuery: '',
   statusFilter: 'all',
   kindFilter: 'all',
+  pastedText: '',
   snackbarMessage: null,
 };
 

@@ -18,7 +18,6 @@ export function OptionSheet<Value extends string | number>({
   onDismiss,
   ...choice
 }: OptionListProps<Value> & { onDismiss: () => void }): ReactNode {
-
   function handleSelect(option: Value): void {
     onDismiss();
     if (option !== choice.value) choice.onChange(option);

@@ -27,6 +27,12 @@ const VARIANTS = {
     option: 'min-h-9 rounded-full border-border bg-surface px-3',
     text: 'text-secondary',
   },
+  buttons: {
+    group: '-m-1',
+    target: 'min-w-[45%] max-w-full grow p-1',
+    option: 'min-h-12 rounded-xl border-primaryTint bg-primaryTint px-3',
+    text: 'font-strong text-primaryText',
+  },
   wideCells: { ...CELL_CLASS_NAMES, target: 'min-w-[33.3%] grow p-0.5' },
   narrowCells: { ...CELL_CLASS_NAMES, target: 'min-w-[16.6%] p-0.5' },
 };

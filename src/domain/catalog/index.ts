@@ -59,3 +59,7 @@ export const SELF_CHECK_CATALOG = selfCheckAreas as Record<SelfCheckArea, SelfCh
 export function listTrades(tradeIds: readonly string[]): Trade[] {
   return TRADES.filter(({ id }) => tradeIds.includes(id));
 }
+
+export function sortTradeIds(tradeIds: readonly string[]): string[] {
+  return listTrades(tradeIds).map(({ id }) => id);
+}

@@ -15,7 +15,6 @@ export const checklist = {
   itemRemoved: { en: 'Item removed', ja: '項目を削除しました' },
   shareMissing: { en: 'Share missing', ja: '不足分を共有' },
   clear: { en: 'Clear ticks', ja: 'チェックを外す' },
-  clearShort: { en: 'Clear', ja: 'クリア' },
   clearTitle: { en: 'Clear all ticks?', ja: 'チェックをすべて外しますか？' },
   clearMessage: { en: 'The items that you added stay on the list.', ja: '追加した項目はリストに残ります。' },
   cleared: { en: 'Ticks cleared', ja: 'チェックを外しました' },

@@ -42,7 +42,6 @@ export const clientEditor = {
     ja: '有効期間の初日を入力します。許可が複数ある場合は、最も早い日付を入力してください。',
   },
   renewalPreview: { en: 'Renewal · license expires {{date}}', ja: '更新 · 有効期間満了日 {{date}}' },
-  fiscalMonth: { en: 'Year-end month', ja: '決算月' },
   fiscalDay: { en: 'Year-end day', ja: '決算の日' },
   chooseMonth: { en: 'Month', ja: '月を選択' },
   endOfMonth: { en: 'End of month', ja: '末日' },

@@ -2,7 +2,7 @@ export const common = {
   appName: { en: 'Kyokacho', ja: '許可帳' },
   tagline: { en: 'Construction license deadlines, in one list', ja: '建設業許可の期限を、ひとつの一覧に' },
   save: { en: 'Save', ja: '保存' },
-  saving: { en: 'Saving…', ja: '保存中…' },
+  clear: { en: 'Clear', ja: 'クリア' },
   cancel: { en: 'Cancel', ja: 'キャンセル' },
   close: { en: 'Close', ja: '閉じる' },
   back: { en: 'Back', ja: '戻る' },

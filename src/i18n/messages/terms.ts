@@ -41,6 +41,7 @@ export const field = {
   trades: { en: 'Trades', ja: '許可業種' },
   licenseDate: { en: 'License date', ja: '許可年月日' },
   fiscalYearEnd: { en: 'Fiscal year-end', ja: '決算日' },
+  fiscalMonth: { en: 'Year-end month', ja: '決算月' },
   status: { en: 'Status', ja: '状況' },
   notes: { en: 'Notes', ja: 'メモ' },
   procedure: { en: 'Procedure', ja: '手続' },
@@ -48,4 +49,6 @@ export const field = {
   unfiledPeriods: { en: 'Unfiled fiscal periods', ja: '未提出の決算期' },
   renewalFiledOn: { en: 'Renewal filed on', ja: '更新申請の提出日' },
   unfiledChanges: { en: 'Unfiled changes', ja: '未提出の変更届' },
+  unmatched: { en: 'Keep in the notes', ja: 'メモに残す' },
+  ignored: { en: 'Do not import', ja: '取り込まない' },
 } as const;

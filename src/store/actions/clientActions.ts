@@ -1,4 +1,7 @@
 import type { CalendarDate } from '../../domain/calendarDate';
+import { getSearchKey } from '../../domain/clientSearch';
+import { buildImportedCase } from '../../domain/clientTable/importedCase';
+import type { RowFields } from '../../domain/clientTable/parseRow';
 import { removeFiledMark, setFiledMark } from '../../domain/filing';
 import { createClientCase, findClientCase, removeClient, updateClientCase } from '../../domain/records';
 import { replaceClient } from '../../domain/renewal';
@@ -8,12 +11,15 @@ import type { ActionContext } from '../actionContext';
 export interface ClientActions {
   /** Updates the client `clientId`, or adds it if no client has that id. */
   saveClient: (clientId: string, fields: ClientFields) => Promise<void>;
+  /** Adds the rows whose name and number match no stored client, so repeating it adds nothing. */
+  importClients: (rows: readonly RowFields[], options: { areOverdueReportsFiled: boolean }) => Promise<void>;
   deleteClient: (clientId: string) => Promise<void>;
   markFiled: (clientId: string, target: FilingTarget, filedOn: CalendarDate) => Promise<void>;
   markUnfiled: (clientId: string, target: FilingTarget) => Promise<void>;
 }
 
 export function createClientActions({
+  store,
   commitRecords,
   commitCase,
   createId,
@@ -30,6 +36,16 @@ export function createClientActions({
         }
         const newCase = createClientCase({ ...fields, id: clientId, createdAt: updatedAt, updatedAt });
         return { ...records, clientCases: [...records.clientCases, newCase] };
+      }),
+
+    importClients: (rows, options) =>
+      commitRecords((records) => {
+        const context = { ...options, today: store.getState().today, createdAt: getTimestamp(), createId };
+        const storedKeys = new Set(records.clientCases.map(({ client }) => getSearchKey(client)));
+        const importedCases = rows
+          .filter((fields) => !storedKeys.has(getSearchKey(fields)))
+          .map((fields) => buildImportedCase(fields, context));
+        return { ...records, clientCases: [...records.clientCases, ...importedCases] };
       }),
 
     deleteClient: (clientId) => commitRecords((records) => removeClient(records, clientId)),

@@ -13,7 +13,7 @@ export function ClearChecklistButton({ checklistKey }: { checklistKey: Checklist
   const sheet = useDisclosure();
   return (
     <>
-      <HeaderTextButton label={t('checklist.clearShort')} onPress={sheet.open} />
+      <HeaderTextButton label={t('common.clear')} onPress={sheet.open} />
       {sheet.isOpen && (
         <ConfirmSheet
           title={t('checklist.clearTitle')}

@@ -33,7 +33,7 @@ export function FiscalYearCard({ form, storedCase }: FiscalYearCardProps): React
       <Field label={t('field.fiscalYearEnd')} isRequired error={errors.fiscalYearEnd}>
         <TwoColumns>
           <SelectBox
-            label={t('clientEditor.fiscalMonth')}
+            label={t('field.fiscalMonth')}
             placeholder={t('clientEditor.chooseMonth')}
             layout="wideCells"
             options={MONTHS}

@@ -9,7 +9,7 @@ import { Sheet } from '../../../components/layout/Sheet';
 import { Badge } from '../../../components/primitives/Badge';
 import { Button } from '../../../components/primitives/Button';
 import { Text } from '../../../components/primitives/Text';
-import { listTrades, TRADES } from '../../../domain/catalog';
+import { listTrades, sortTradeIds, TRADES } from '../../../domain/catalog';
 import { toggleValue } from '../../../domain/collections';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useLocale } from '../../../i18n/LocaleContext';
@@ -25,7 +25,7 @@ export function TradesField({ tradeIds, onChange }: TradesFieldProps): ReactNode
   const tradeNames = listTrades(tradeIds).map(({ label }) => label[language]);
 
   function toggleTrade(tradeId: string): void {
-    onChange(listTrades(toggleValue(tradeIds, tradeId)).map(({ id }) => id));
+    onChange(sortTradeIds(toggleValue(tradeIds, tradeId)));
   }
 
   return (

@@ -14,6 +14,7 @@ import { useLocale } from '../../../i18n/LocaleContext';
 import { AddClientFab } from './AddClientFab';
 import { ClientSummaryRow } from './ClientSummaryRow';
 import { NoClientsScreen } from './NoClientsScreen';
+import { RegisterMenu } from './RegisterMenu';
 
 /** Lets the last row scroll clear of the floating button. */
 const FLOATING_BUTTON_CLEARANCE = 88;
@@ -36,7 +37,7 @@ export function ClientListScreen(): ReactNode {
 
   return (
     <Screen
-      header={<TabHeader title={t('tabs.clients')} subtitle={subtitle} />}
+      header={<TabHeader title={t('tabs.clients')} subtitle={subtitle} actions={<RegisterMenu />} />}
       floatingButton={<AddClientFab />}
       footer={
         <>

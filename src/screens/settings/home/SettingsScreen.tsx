@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { RegisterActionRows } from '../../../components/clients/RegisterActionRows';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { TabHeader } from '../../../components/layout/TabHeader';
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactNode {
         <GroupHeading title={t('settings.storedData')} />
         <RowsCard>
           <RecordCounts />
+          <RegisterActionRows onSelect={(routeName) => navigation.navigate(routeName)} />
         </RowsCard>
         <GroupHeading title={t('settings.preferences')} />
         <RowsCard>
