@@ -1,4 +1,4 @@
-import './global.css';
+import '../global.css';
 
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
