@@ -12,12 +12,19 @@ export interface Repository {
    * transaction. Calls must not overlap, because they share one connection.
    */
   saveRecords(previous: Records, next: Records): Promise<void>;
+  /**
+   * Rebuilds the file. `secure_delete` zeroes a deleted row, but not the copies that SQLite left behind when
+   * it moved the row between pages. Must not overlap `saveRecords`.
+   */
+  compactFile(): Promise<void>;
 }
 
 /** Configures the connection and migrates the schema. A corrupt or newer database rejects unmodified. */
 export async function openRepository(database: SqlDatabase): Promise<Repository> {
-  // Both settings belong to the connection and are off by default.
-  await database.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+  // These settings belong to the connection. Android gives SQLite no directory for temporary files.
+  await database.execAsync(
+    'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY;',
+  );
   await migrateDatabase(database);
 
   return {
@@ -28,6 +35,8 @@ export async function openRepository(database: SqlDatabase): Promise<Repository>
       feeDefaults: await feeDefaultsTable.selectRows(database),
       appMeta: await selectAppMeta(database),
     }),
+
+    compactFile: () => database.execAsync('VACUUM'),
 
     saveRecords: (previous, next) =>
       database.withTransactionAsync(async () => {

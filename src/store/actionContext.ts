@@ -8,6 +8,8 @@ import type { AppState } from './appState';
 
 export type StoreServices = Pick<AppServices, 'getCurrentTime' | 'createId' | 'getDeviceLanguage'>;
 
+type RecordsUpdate = (records: Records) => Records;
+
 export interface ActionContext {
   store: StoreApi<AppState>;
   createId: () => string;
@@ -16,7 +18,9 @@ export interface ActionContext {
    * Queues `update`, applies it to the records that are current when its turn comes, and publishes the
    * result after the transaction commits. On failure it rejects and changes nothing.
    */
-  commitRecords: (update: (records: Records) => Records) => Promise<void>;
+  commitRecords: (update: RecordsUpdate) => Promise<void>;
+  /** `commitRecords`, followed in the background by erasing every trace of the deleted rows from the file. */
+  commitDeletion: (update: RecordsUpdate) => Promise<void>;
   /** `commitRecords` for the case of one client. */
   commitCase: (clientId: string, update: (clientCase: ClientCase) => ClientCase) => Promise<void>;
 }
@@ -28,15 +32,28 @@ export function createActionContext(
 ): ActionContext {
   let writeQueue: Promise<unknown> = Promise.resolve();
 
-  function commitRecords(update: (records: Records) => Records): Promise<void> {
-    const write = writeQueue.then(async () => {
+  function enqueueWrite(task: () => Promise<void>): Promise<void> {
+    const write = writeQueue.then(task);
+    // The caller receives a rejection through `write`; later writes only wait for it to settle.
+    writeQueue = Promise.allSettled([write]);
+    return write;
+  }
+
+  function commitRecords(update: RecordsUpdate): Promise<void> {
+    return enqueueWrite(async () => {
       const previous = store.getState().records;
       const next = update(previous);
       await repository.saveRecords(previous, next);
       store.setState({ records: next });
     });
-    // The caller receives a rejection through `write`; later writes only wait for it to settle.
-    writeQueue = Promise.allSettled([write]);
+  }
+
+  function commitDeletion(update: RecordsUpdate): Promise<void> {
+    const write = commitRecords(update);
+    // The deletion stands whether or not this succeeds, and the next deletion compacts the whole file again.
+    enqueueWrite(() => repository.compactFile()).catch((error: unknown) => {
+      console.warn('Compacting the database file failed:', error);
+    });
     return write;
   }
 
@@ -45,6 +62,7 @@ export function createActionContext(
     createId: services.createId,
     getTimestamp: () => services.getCurrentTime().toISOString(),
     commitRecords,
+    commitDeletion,
     commitCase: (clientId, update) => commitRecords((records) => updateClientCase(records, clientId, update)),
   };
 }

@@ -10,7 +10,11 @@ export interface CalculateActions {
   deleteInterview: (interviewId: string) => Promise<void>;
 }
 
-export function createCalculateActions({ commitRecords, getTimestamp }: ActionContext): CalculateActions {
+export function createCalculateActions({
+  commitRecords,
+  getTimestamp,
+  commitDeletion,
+}: ActionContext): CalculateActions {
   return {
     saveQuote: (quoteId, fields) =>
       commitRecords((records) => {
@@ -19,7 +23,7 @@ export function createCalculateActions({ commitRecords, getTimestamp }: ActionCo
       }),
 
     deleteQuote: (quoteId) =>
-      commitRecords((records) => ({ ...records, quotes: removeById(records.quotes, quoteId) })),
+      commitDeletion((records) => ({ ...records, quotes: removeById(records.quotes, quoteId) })),
 
     saveInterview: (interview) =>
       commitRecords((records) => {
@@ -32,7 +36,7 @@ export function createCalculateActions({ commitRecords, getTimestamp }: ActionCo
       }),
 
     deleteInterview: (interviewId) =>
-      commitRecords((records) => ({
+      commitDeletion((records) => ({
         ...records,
         selfCheckResults: records.selfCheckResults.filter((result) => result.interviewId !== interviewId),
       })),

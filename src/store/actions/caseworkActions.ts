@@ -26,13 +26,16 @@ export function createCaseworkActions({
   commitRecords,
   commitCase,
   createId,
+  commitDeletion,
 }: ActionContext): CaseworkActions {
   return {
     saveChange: (change, filedOn) =>
       commitCase(change.clientId, (clientCase) => upsertChange(clientCase, change, filedOn, createId)),
 
     deleteChange: (change) =>
-      commitCase(change.clientId, (clientCase) => removeChange(clientCase, change.id)),
+      commitDeletion((records) =>
+        updateClientCase(records, change.clientId, (clientCase) => removeChange(clientCase, change.id)),
+      ),
 
     saveSchedule: (schedule) =>
       commitRecords((records) =>
@@ -44,6 +47,6 @@ export function createCaseworkActions({
         })),
       ),
 
-    deleteSchedule: (scheduleId) => commitRecords((records) => removeSchedule(records, scheduleId)),
+    deleteSchedule: (scheduleId) => commitDeletion((records) => removeSchedule(records, scheduleId)),
   };
 }

@@ -1,5 +1,6 @@
 import { type ChecklistState, findChecklist, getChecklistState } from '../../domain/checklists';
 import { removeById, upsertById } from '../../domain/collections';
+import { updateClientCase } from '../../domain/records';
 import type { Checklist, ChecklistItem, Procedure } from '../../domain/types';
 import type { ActionContext } from '../actionContext';
 
@@ -22,27 +23,31 @@ type ChecklistPatch = Partial<Pick<Checklist, 'items' | 'periodKey'>>;
 
 export function createChecklistActions({
   store,
-  commitCase,
+  commitRecords,
+  commitDeletion,
   createId,
   getTimestamp,
 }: ActionContext): ChecklistActions {
   function commitChecklist(
     { clientId, procedure }: ChecklistKey,
     getPatch: (state: ChecklistState) => ChecklistPatch,
+    commit = commitRecords,
   ): Promise<void> {
-    return commitCase(clientId, (clientCase) => {
-      const state = getChecklistState(clientCase, procedure, store.getState().today);
-      const checklist: Checklist = {
-        id: findChecklist(clientCase, procedure)?.id ?? createId(),
-        clientId,
-        procedure,
-        periodKey: state.periodKey,
-        items: state.items,
-        updatedAt: getTimestamp(),
-        ...getPatch(state),
-      };
-      return { ...clientCase, checklists: upsertById(clientCase.checklists, checklist) };
-    });
+    return commit((records) =>
+      updateClientCase(records, clientId, (clientCase) => {
+        const state = getChecklistState(clientCase, procedure, store.getState().today);
+        const checklist: Checklist = {
+          id: findChecklist(clientCase, procedure)?.id ?? createId(),
+          clientId,
+          procedure,
+          periodKey: state.periodKey,
+          items: state.items,
+          updatedAt: getTimestamp(),
+          ...getPatch(state),
+        };
+        return { ...clientCase, checklists: upsertById(clientCase.checklists, checklist) };
+      }),
+    );
   }
 
   return {
@@ -55,7 +60,7 @@ export function createChecklistActions({
       commitChecklist(key, ({ items }) => ({ items: upsertById(items, { ...item, custom: true }) })),
 
     deleteCustomItem: (key, itemId) =>
-      commitChecklist(key, ({ items }) => ({ items: removeById(items, itemId) })),
+      commitChecklist(key, ({ items }) => ({ items: removeById(items, itemId) }), commitDeletion),
 
     clearCheckedItems: (key) =>
       commitChecklist(key, ({ items }) => ({ items: items.map((item) => ({ ...item, checked: false })) })),

@@ -24,6 +24,7 @@ export function createClientActions({
   commitCase,
   createId,
   getTimestamp,
+  commitDeletion,
 }: ActionContext): ClientActions {
   return {
     saveClient: (clientId, fields) =>
@@ -48,7 +49,7 @@ export function createClientActions({
         return { ...records, clientCases: [...records.clientCases, ...importedCases] };
       }),
 
-    deleteClient: (clientId) => commitRecords((records) => removeClient(records, clientId)),
+    deleteClient: (clientId) => commitDeletion((records) => removeClient(records, clientId)),
 
     markFiled: (clientId, target, filedOn) =>
       commitCase(clientId, (clientCase) => setFiledMark(clientCase, target, filedOn, createId)),

@@ -12,7 +12,11 @@ export interface SettingsActions {
   deleteAllData: (options: { resetsFeeDefaults: boolean }) => Promise<void>;
 }
 
-export function createSettingsActions({ store, commitRecords }: ActionContext): SettingsActions {
+export function createSettingsActions({
+  store,
+  commitRecords,
+  commitDeletion,
+}: ActionContext): SettingsActions {
   function commitAppMeta(patch: Partial<AppMeta>): Promise<void> {
     return commitRecords((records) => ({ ...records, appMeta: { ...records.appMeta, ...patch } }));
   }
@@ -26,7 +30,7 @@ export function createSettingsActions({ store, commitRecords }: ActionContext): 
       commitRecords((records) => ({ ...records, feeDefaults: listFeeOverrides(amountsYen) })),
 
     deleteAllData: async ({ resetsFeeDefaults }) => {
-      await commitRecords(({ appMeta, feeDefaults }) => ({
+      await commitDeletion(({ appMeta, feeDefaults }) => ({
         ...EMPTY_RECORDS,
         appMeta,
         feeDefaults: resetsFeeDefaults ? [] : feeDefaults,
