@@ -88,7 +88,7 @@ function addFilings(
     if (dueDate < filedBefore)
       clientCase = setFiledMark(clientCase, { kind: 'fiscal', periodKey }, addDays(dueDate, -9), createId);
   }
-  const firstYearOffset = index % 10 === 4 ? 0 : 1;
+  const firstYearOffset = index % 22 === 4 ? 0 : 1;
   for (let yearOffset = firstYearOffset; yearOffset < historyYears; yearOffset += 2) {
     const category = getCyclicItem(CHANGE_CATEGORIES, index + yearOffset + 5);
     const changeDate = addDays(addMonths(today, -12 * yearOffset), -10);

@@ -9,6 +9,7 @@ import { SheetHost } from './components/layout/SheetHost';
 import { useAppStore } from './hooks/useAppStore';
 import { useDeviceStateRefresh } from './hooks/useDeviceStateRefresh';
 import { ServicesContext } from './hooks/useServices';
+import { useSnackbarTimeout } from './hooks/useSnackbarTimeout';
 import { LOCALES } from './i18n/locale';
 import { LocaleContext } from './i18n/LocaleContext';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -22,6 +23,7 @@ import { useThemeColors } from './theme/useThemeColors';
 function LoadedApp(): ReactNode {
   const language = useAppStore(selectLanguage);
   useDeviceStateRefresh();
+  useSnackbarTimeout();
   return (
     <LocaleContext value={LOCALES[language]}>
       <SheetHost>

@@ -23,6 +23,14 @@
       #root * {
         scrollbar-width: none;
       }
+      #root :is(input, textarea) {
+        outline: none;
+      }
+      /* As on a phone, a covered screen keeps its layout, and so a list keeps its scroll position. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* A desktop window shows the app at the width of a phone. */
       @media (orientation: landscape) {
         #root {

@@ -1,7 +1,7 @@
 import { addMonths, type CalendarDate } from './calendarDate';
 import { getExpiryDate } from './deadlineRules';
 import { findFiledMark } from './filing';
-import type { Client, ClientCase } from './types';
+import type { Client, ClientCase, FilingTarget } from './types';
 
 export interface LicenseTerm {
   licenseDate: CalendarDate;
@@ -19,6 +19,11 @@ export function getLicenseTerm(clientCase: ClientCase): LicenseTerm | null {
   const expiryDate = getExpiryDate(licenseDate);
   const mark = findFiledMark(clientCase, { kind: 'renewal', periodKey: expiryDate });
   return { licenseDate, expiryDate, renewalFiledOn: mark?.filedOn ?? null };
+}
+
+/** Reports whether `target` is the renewal of a license whose expiry date has passed. */
+export function hasTermEnded({ kind, periodKey }: FilingTarget, today: CalendarDate): boolean {
+  return kind === 'renewal' && periodKey < today;
 }
 
 /** An engaged or retainer client without a license date has deadlines that are not tracked. */

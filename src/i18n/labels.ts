@@ -4,6 +4,7 @@ import { findChange } from '../domain/changes';
 import { getPreviousOpenDay, isClosedDay } from '../domain/closedDays';
 import type { Deadline } from '../domain/deadlines';
 import { hasPeriodEnded, isEndOfMonth } from '../domain/fiscalPeriods';
+import { hasTermEnded } from '../domain/renewal';
 import type { ClientCase, FilingTarget, FiscalYearEnd } from '../domain/types';
 import type { Locale } from './locale';
 
@@ -69,7 +70,9 @@ export function formatDeadlineSubject(locale: Locale, deadline: Deadline, today:
   const { clientCase, kind, periodKey, laterUnfiledCount } = deadline;
   if (kind === 'renewal') {
     const date = locale.formatCalendarDate(periodKey);
-    return locale.t(periodKey < today ? 'deadline.termEnded' : 'deadline.licenseExpires', { date });
+    return locale.t(hasTermEnded(deadline, today) ? 'deadline.termEnded' : 'deadline.licenseExpires', {
+      date,
+    });
   }
   return joinDetails([
     formatFilingTarget(locale, clientCase, deadline, today),

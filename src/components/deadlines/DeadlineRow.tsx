@@ -13,6 +13,7 @@ import { Icon } from '../primitives/Icon';
 import { SplitRow } from '../primitives/SplitRow';
 import { Text } from '../primitives/Text';
 import { DaysLeftText } from './DaysLeftText';
+import { DeadlineSubjectText } from './DeadlineSubjectText';
 import { STATE_CLASS_NAMES } from './stateClassNames';
 
 function DateBand({ deadline, today }: { deadline: Deadline; today: CalendarDate }): ReactNode {
@@ -78,7 +79,7 @@ export function DeadlineRow({ deadline, onPress, onMarkFiled }: DeadlineRowProps
         </SplitRow>
         <Text className="font-strong text-subheading text-title">{clientCase.client.tradeName}</Text>
         <SplitRow>
-          <Text className="shrink text-caption text-muted">{subject}</Text>
+          <DeadlineSubjectText deadline={deadline} />
           {progress && (
             <View className="flex-row items-center gap-1">
               <Icon name="document-text-outline" size={14} />

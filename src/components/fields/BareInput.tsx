@@ -7,7 +7,7 @@ import { useThemeColors } from '../../theme/useThemeColors';
 import { FONT_PADDING_STYLE } from '../primitives/Text';
 
 // No line height: on iOS it pushes the text of a single-line input off center.
-const INPUT_STYLE = { ...FONT_PADDING_STYLE, fontSize: FONT_SIZES.subheading.fontSize, outlineWidth: 0 };
+const INPUT_STYLE = { ...FONT_PADDING_STYLE, fontSize: FONT_SIZES.subheading.fontSize };
 
 /** A themed `TextInput` with no box. The box around it shows the focus. */
 export function BareInput({ className, ...props }: TextInputProps & { ref?: Ref<TextInput> }): ReactNode {

@@ -14,7 +14,7 @@ const SEGMENT_CLASS_NAMES = {
 
 const CELL_CLASS_NAMES = {
   group: '-m-0.5',
-  option: 'min-h-11 rounded-field border-border bg-field px-2',
+  option: 'min-h-11 rounded-field border-border bg-field px-1',
   text: 'text-body',
 };
 
@@ -59,13 +59,15 @@ export function RadioGroup<Value extends string | number>({
     >
       {options.map((option) => {
         const isSelected = option === value;
+        // Among numbered cells, a worded option takes a line of its own.
+        const isFullWidth = variant === 'narrowCells' && typeof option === 'string';
         return (
           <Pressable
             key={option}
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option)}
-            className={mergeClassNames('active:opacity-70', classNames.target)}
+            className={mergeClassNames('active:opacity-70', classNames.target, isFullWidth && 'w-full')}
           >
             <View
               className={mergeClassNames(

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Snackbar } from 'react-native-paper';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -8,9 +8,6 @@ import { useLocale } from '../../i18n/LocaleContext';
 import { RADII } from '../../theme/tokens';
 import { Text } from '../primitives/Text';
 
-const MESSAGE_DURATION_MS = 3000;
-const UNDO_DURATION_MS = 8000;
-
 /** Shows the store's snackbar message on the focused screen, so that it survives navigation. */
 export function ScreenSnackbar(): ReactNode {
   const { t } = useLocale();
@@ -18,6 +15,13 @@ export function ScreenSnackbar(): ReactNode {
   const message = useAppStore((state) => (isFocused ? state.snackbarMessage : null));
   const { dismissSnackbar, showSnackbar } = useActions();
   useAnnouncement(message?.text);
+
+  useEffect(() => {
+    // Undo is offered only where its effect can be seen, so it ends when the screen loses focus.
+    if (!message?.undo) return undefined;
+    return () => dismissSnackbar(message.id);
+  }, [message, dismissSnackbar]);
+
   if (message === null) return null;
 
   const { id, text, undo } = message;
@@ -34,7 +38,7 @@ export function ScreenSnackbar(): ReactNode {
       key={id}
       visible
       action={undoAction}
-      duration={undo ? UNDO_DURATION_MS : MESSAGE_DURATION_MS}
+      duration={Infinity}
       onDismiss={() => dismissSnackbar(id)}
       accessibilityLiveRegion="none"
       wrapperStyle={{ position: 'relative', paddingBottom: 0, paddingHorizontal: 0 }}

@@ -52,7 +52,12 @@ export function ScrollBody({ failedValidationCount = 0, children }: ScrollBodyPr
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1 }}
     >
-      <View ref={contentRef} collapsable={false} className="grow gap-2.5 pb-6 pt-3" style={PAGE_COLUMN_STYLE}>
+      <View
+        ref={contentRef}
+        collapsable={false}
+        className="grow gap-2.5 pb-16 pt-3"
+        style={PAGE_COLUMN_STYLE}
+      >
         <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
       </View>
     </KeyboardAwareScrollView>

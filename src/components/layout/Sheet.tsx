@@ -57,7 +57,7 @@ export function Sheet({ title, onDismiss, footer, layout = 'scroll', children }:
         visible
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.close')}
-        style={{ marginTop: topInset + 24, marginBottom: 0 }}
+        style={{ marginTop: topInset + 48, marginBottom: 0 }}
         contentContainerStyle={CONTAINER_STYLE}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} className="absolute inset-0" />

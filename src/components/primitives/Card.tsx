@@ -3,10 +3,12 @@ import { View } from 'react-native';
 
 import { mergeClassNames } from '../../theme/mergeClassNames';
 
-export const CARD_CLASS_NAME = 'rounded-card border border-border bg-surface';
-
 export function Card({ className, children }: { className?: string; children: ReactNode }): ReactNode {
-  return <View className={mergeClassNames(CARD_CLASS_NAME, 'gap-3 p-3.5', className)}>{children}</View>;
+  return (
+    <View className={mergeClassNames('gap-3 rounded-card border border-border bg-surface p-3.5', className)}>
+      {children}
+    </View>
+  );
 }
 
 /** Draws a line between its children. */

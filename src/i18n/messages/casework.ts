@@ -11,7 +11,7 @@ export const checklist = {
   addItem: { en: 'Add item', ja: '項目を追加' },
   add: { en: 'Add', ja: '追加' },
   itemLabel: { en: 'Document name', ja: '書類名' },
-  itemAdded: { en: 'Item added', ja: '項目を追加しました' },
+  itemAdded: { en: 'Added at the end of the list', ja: 'リストの最後に追加しました' },
   itemRemoved: { en: 'Item removed', ja: '項目を削除しました' },
   shareMissing: { en: 'Share missing', ja: '不足分を共有' },
   clear: { en: 'Clear ticks', ja: 'チェックを外す' },

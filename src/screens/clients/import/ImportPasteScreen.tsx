@@ -82,7 +82,7 @@ export function ImportPasteScreen(): ReactNode {
       footer={
         <>
           {refusal && <RefusalNotice refusal={refusal} />}
-          <Button label={t('clientImport.check')} onPress={handleCheck} />
+          <Button label={t('clientImport.check')} isDisabled={refusal !== null} onPress={handleCheck} />
         </>
       }
     >

@@ -16,7 +16,7 @@ import { truncateText } from './truncateText';
 const OUTCOME_STYLES = {
   invalid: {
     card: 'border-dangerBorder bg-dangerTint',
-    text: 'text-dangerText',
+    text: 'pt-1 text-dangerText',
     icon: 'alert-circle',
     color: 'dangerText',
   },
@@ -73,9 +73,11 @@ export function ReviewedRowCard({ row }: { row: ReviewedRow }): ReactNode {
       <Icon name={icon} color={color} size={22} />
       <View accessible className="flex-1">
         <Text className="font-strong">{joinDetails([rowLabel, truncateText(row.tradeName)])}</Text>
-        <Text className={mergeClassNames('text-secondary', text)}>
-          {listMessages(locale, row).join('\n')}
-        </Text>
+        {listMessages(locale, row).map((message, index) => (
+          <Text key={index} className={mergeClassNames('text-secondary', text)}>
+            {message}
+          </Text>
+        ))}
       </View>
     </Card>
   );

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { DaysLeftText } from '../../../components/deadlines/DaysLeftText';
+import { DeadlineSubjectText } from '../../../components/deadlines/DeadlineSubjectText';
 import { FilingSheet } from '../../../components/deadlines/FilingSheet';
 import { Button } from '../../../components/primitives/Button';
 import { RowsCard } from '../../../components/primitives/Card';
@@ -12,7 +13,7 @@ import { type Deadline, getDeadlineKey, listOpenDeadlines } from '../../../domai
 import { getEarliestFilingDate } from '../../../domain/filing';
 import type { ClientCase } from '../../../domain/types';
 import { useToday } from '../../../hooks/useAppStore';
-import { formatClosedDayHint, formatDeadlineSubject } from '../../../i18n/labels';
+import { formatClosedDayHint } from '../../../i18n/labels';
 import { useLocale } from '../../../i18n/LocaleContext';
 import { useAppNavigation } from '../../../navigation/routes';
 
@@ -52,7 +53,7 @@ function OpenDeadlineRow({
           <Text className="shrink text-secondary">{locale.formatWeekdayDate(dueDate)}</Text>
           <DaysLeftText daysLeft={daysLeft} />
         </View>
-        <Text className="text-caption text-muted">{formatDeadlineSubject(locale, deadline, today)}</Text>
+        <DeadlineSubjectText deadline={deadline} />
         {closedDayHint ? <Text className="text-caption text-muted">{closedDayHint}</Text> : null}
       </Pressable>
       {getEarliestFilingDate(deadline) <= today && (

@@ -73,7 +73,10 @@ export function SwipeableDeadlineRow({
         onSwipeableWillOpen={handleSwipeOpen}
         onSwipeableClose={handleSwipeEnd}
       >
-        <DeadlineRow deadline={deadline} onPress={handlePress} onMarkFiled={() => onMarkFiled(deadline)} />
+        {/* An opaque backing, so that the action does not show through the pressed row. */}
+        <View className="rounded-card bg-background">
+          <DeadlineRow deadline={deadline} onPress={handlePress} onMarkFiled={() => onMarkFiled(deadline)} />
+        </View>
       </Swipeable>
     </Animated.View>
   );
