@@ -12,7 +12,7 @@ import { formatYearEnd, joinDetails } from './labels';
 import type { Locale } from './locale';
 
 /** Android fails on very large shares, and some receiving apps truncate long text. */
-export const MAX_PART_LENGTH = 100_000;
+const MAX_PART_LENGTH = 100_000;
 /** An upper bound for the title and header rows of one part. */
 const PREAMBLE_LENGTH = 500;
 

@@ -8,8 +8,8 @@ import { getNamedMonth, normalizeDateText, parseDate, splitDateText } from './da
 const FILLER_PATTERN = /^毎年|^end of |(?:の?末日?|[ -]end)?期?(?:決算|締め?)?$/g;
 const END_OF_MONTH_PATTERN = /^(?:月?末日?|end of month|last)$/;
 const DAY_PATTERN = /^(\d{1,2})日?$/;
-/** Spreadsheets show the number 9.30 as `9.3`, and March 2026 as `Mar-26`. */
-const AMBIGUOUS_PATTERN = /^\d{1,2}\.[123]$|^[a-z]+-[012]\d$/;
+/** Spreadsheets show the number 9.30 as `9.3`, and March 2026 as `Mar-26`. `10日` names no month. */
+const AMBIGUOUS_PATTERN = /^\d{1,2}\.[123]$|^[a-z]+-[012]\d$|^\d+日$/;
 
 function parseMonth(token: string): number {
   return /^\d{1,2}$/.test(token) ? Number(token) : getNamedMonth(token);
@@ -39,6 +39,7 @@ export function parseYearEnd(text: string): CellResult<FiscalYearEnd> {
     .replace(FILLER_PATTERN, '')
     .replace(/^(\d{1,2})\.0+$/, '$1');
   if (AMBIGUOUS_PATTERN.test(normalizedText)) return { code: 'yearEndInvalid' };
+  if (/^\d{1,2} ?年/.test(normalizedText)) return { code: 'yearAmbiguous' };
   const { era, tokens } = splitDateText(normalizedText.replace(/^([01]\d)([0-3]\d)$/, '$1/$2'));
   const [first = '', second = ''] = tokens;
 

@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildCase, buildSelfCheckResults } from '../support/builders';
+import { renderApp } from '../support/renderApp';
+import {
+  getButton,
+  getCheckbox,
+  getOption,
+  openClient,
+  openTab,
+  openTool,
+  selectOption,
+  tapButton,
+  tapCheckbox,
+} from '../support/userActions';
+
+async function checkNetAssets(records = {}) {
+  await renderApp(records);
+  await openTool('Self-check');
+  await selectOption('Financial basis');
+  await tapCheckbox('Net assets of ¥5M or more');
+}
+
+describe('self-check', () => {
+  it('counts the confirmed items beside the rule of their group', async () => {
+    await checkNetAssets();
+
+    expect(screen.getByText('1 of 3 confirmed')).toBeOnTheScreen();
+    expect(screen.getByText('Any one')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Special', 'General'],
+    ['Dedicated engineer', 'Financial basis'],
+  ])('keeps a checked item after switching to %s and back to %s', async (otherOption, originalOption) => {
+    await checkNetAssets();
+
+    await selectOption(otherOption);
+    await selectOption(originalOption);
+
+    expect(getCheckbox('Net assets of ¥5M or more')).toBeChecked();
+  });
+
+  it('appears on the page of the client that it is saved to', async () => {
+    await checkNetAssets({ clientCases: [buildCase()] });
+
+    await tapButton('Save to client');
+    await selectOption('Aoba Construction');
+
+    await openClient();
+    await tapButton('Quotes and self-checks');
+    expect(getButton(/Financial basis 1\/3/)).toBeOnTheScreen();
+  });
+
+  it('deletes a saved self-check', async () => {
+    await renderApp({ selfCheckResults: buildSelfCheckResults() });
+    await openTab('Calculate');
+    await selectOption('Self-checks (1)');
+    await tapButton('No client');
+
+    await tapButton('Delete self-check');
+    await tapButton('Delete');
+
+    expect(getOption('Self-checks (0)')).toBeOnTheScreen();
+  });
+});
