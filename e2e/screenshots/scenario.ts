@@ -5,7 +5,8 @@ import { PreviewPage } from '../PreviewPage';
 
 type Capture = (stateName: string) => Promise<void>;
 
-const ANIMATION_DURATION_MS = 500;
+const ANIMATION_DURATION_MS = 700;
+const HIDE_BUNDLER_INDICATOR = '.__expo_fast_refresh { display: none !important }';
 
 const PHONE_VARIANTS = [
   { name: 'en-light', language: 'en', colorScheme: 'light', viewport: { width: 390, height: 844 } },
@@ -34,7 +35,10 @@ export function defineScenario(
       test(scenarioName, async ({ page }) => {
         await run(new PreviewPage(page, language), async (stateName) => {
           await page.waitForTimeout(ANIMATION_DURATION_MS);
-          await page.screenshot({ path: `screenshots/${name}/${scenarioName}-${stateName}.png` });
+          await page.screenshot({
+            path: `screenshots/${name}/${scenarioName}-${stateName}.png`,
+            style: HIDE_BUNDLER_INDICATOR,
+          });
         });
       });
     });
