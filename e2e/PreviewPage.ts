@@ -20,11 +20,12 @@ export class PreviewPage {
     await this.page.getByRole('heading').first().waitFor({ timeout: 180_000 });
   }
 
+  findButton(name: string, values = {}) {
+    return this.page.getByRole('button', { name: this.translate(name, values), exact: true }).last();
+  }
+
   async tapButton(name: string, values = {}) {
-    await this.page
-      .getByRole('button', { name: this.translate(name, values), exact: true })
-      .last()
-      .click();
+    await this.findButton(name, values).click();
   }
 
   findRow(name: string, values = {}) {
