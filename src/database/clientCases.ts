@@ -1,16 +1,11 @@
+import { groupByKey } from '../domain/collections';
 import type { ClientCase } from '../domain/types';
 import type { SqlDatabase } from './sqlDatabase';
 import { subtractItems, type Table } from './table';
 import { changesTable, checklistsTable, clientsTable, filedMarksTable, schedulesTable } from './tables';
 
 function groupByClientId<Row extends { clientId: string }>(rows: readonly Row[]): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row.clientId);
-    if (group) group.push(row);
-    else groups.set(row.clientId, [row]);
-  }
-  return groups;
+  return groupByKey(rows, ({ clientId }) => clientId);
 }
 
 export async function selectClientCases(database: SqlDatabase): Promise<ClientCase[]> {

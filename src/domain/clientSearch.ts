@@ -11,10 +11,14 @@ const getSortKey = memoizeByIdentity((client: Client) =>
   normalizeSearchText(client.tradeName.replace(LEADING_CORPORATE_FORM_PATTERN, '')),
 );
 
+export const getNormalizedName = memoizeByIdentity((client: Pick<ClientFields, 'tradeName'>) =>
+  normalizeSearchText(client.tradeName),
+);
+
 /** Returns the normalized name and license number. Their separator cannot occur in normalized text. */
 export const getSearchKey = memoizeByIdentity(
   (client: Pick<ClientFields, 'tradeName' | 'licenseNumber'>) =>
-    `${normalizeSearchText(client.tradeName)}\n${normalizeSearchText(client.licenseNumber ?? '')}`,
+    `${getNormalizedName(client)}\n${normalizeSearchText(client.licenseNumber ?? '')}`,
 );
 
 /** Orders by trade name, ignoring a leading corporate form such as 株式会社. */
@@ -46,9 +50,9 @@ export function hasDuplicateName(
   clientId: string,
   tradeName: string,
 ): boolean {
-  const keyPrefix = getSearchKey({ tradeName, licenseNumber: null });
+  const normalizedName = normalizeSearchText(tradeName);
   return (
-    tradeName.trim() !== '' &&
-    clientCases.some(({ client }) => client.id !== clientId && getSearchKey(client).startsWith(keyPrefix))
+    normalizedName !== '' &&
+    clientCases.some(({ client }) => client.id !== clientId && getNormalizedName(client) === normalizedName)
   );
 }

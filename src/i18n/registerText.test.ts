@@ -27,12 +27,18 @@ describe('formatRegisterParts', () => {
   describe('for a register above 100,000 characters', () => {
     const parts = formatRegisterParts(
       LOCALES.ja,
-      Array.from({ length: 250 }, () => buildCase({ notes: 'あ'.repeat(900) })),
+      Array.from({ length: 250 }, (_, index) =>
+        buildCase({ tradeName: `第${index % 249}建設`, notes: 'あ'.repeat(900) }),
+      ),
       TODAY,
     );
 
     it('keeps each part within the limit', () => {
       expect(parts.map(({ text }) => text.length <= 100_000)).toEqual([true, true, true]);
+    });
+
+    it('puts clients with the same name and number in one part', () => {
+      expect(parts[0].text.match(/第0建設/g)).toHaveLength(2);
     });
 
     it('makes each part a complete table', () => {

@@ -3,13 +3,16 @@ import Papa from 'papaparse';
 import type { CalendarDate } from '../domain/calendarDate';
 import { listTrades } from '../domain/catalog';
 import { listUnfiledChanges } from '../domain/changes';
+import { getSearchKey } from '../domain/clientSearch';
 import { formatChanges } from '../domain/clientTable/changesCell';
 import { FORMULA_PATTERN } from '../domain/clientTable/formulaEscape';
+import { groupByKey } from '../domain/collections';
 import { listUnfiledPeriodEnds } from '../domain/fiscalPeriods';
 import { getLicenseTerm } from '../domain/renewal';
 import type { ClientCase } from '../domain/types';
 import { formatYearEnd, joinDetails } from './labels';
 import type { Locale } from './locale';
+import * as messages from './messages';
 
 /** Android fails on very large shares, and some receiving apps truncate long text. */
 const MAX_PART_LENGTH = 100_000;
@@ -37,37 +40,41 @@ function formatRow(cells: string[]): string {
 }
 
 function formatClientRow(locale: Locale, clientCase: ClientCase, today: CalendarDate): string {
-  const { t, language } = locale;
+  // Constant labels are read directly: a `t` call per cell would take most of the export time.
+  const { language } = locale;
   const { client } = clientCase;
   const cells: Record<(typeof EXPORTED_FIELDS)[number], string> = {
     tradeName: client.tradeName,
     licenseNumber: client.licenseNumber ?? '',
-    authority: t(`authority.${client.authority}`),
-    licenseType: t(`licenseType.${client.licenseType}`),
+    authority: messages.authority[client.authority][language],
+    licenseType: messages.licenseType[client.licenseType][language],
     trades: listTrades(client.trades)
       .map(({ label }) => label[language])
-      .join(t('registerExport.tradeSeparator')),
+      .join(messages.registerExport.tradeSeparator[language]),
     licenseDate: client.licenseDate ?? '',
     fiscalYearEnd: formatYearEnd(locale, client),
     unfiledPeriods: listUnfiledPeriodEnds(clientCase, today).join(', '),
     renewalFiledOn: getLicenseTerm(clientCase)?.renewalFiledOn ?? '',
     unfiledChanges: formatChanges(listUnfiledChanges(clientCase), language),
     notes: client.notes,
-    status: t(`status.${client.status}`),
+    status: messages.status[client.status][language],
   };
   return formatRow(EXPORTED_FIELDS.map((field) => cells[field]));
 }
 
-function splitIntoParts(rows: readonly string[]): string[][] {
+function splitIntoParts(rowGroups: readonly string[][]): string[][] {
   const parts: string[][] = [];
-  let partLength = Infinity;
-  for (const row of rows) {
-    if (partLength + row.length >= MAX_PART_LENGTH) {
-      parts.push([]);
-      partLength = PREAMBLE_LENGTH;
+  let partLength = 0;
+  for (const rows of rowGroups) {
+    const groupLength = rows.join('\n').length + 1;
+    const currentPart = parts.at(-1);
+    if (currentPart && partLength + groupLength <= MAX_PART_LENGTH) {
+      currentPart.push(...rows);
+      partLength += groupLength;
+    } else {
+      parts.push([...rows]);
+      partLength = PREAMBLE_LENGTH + groupLength;
     }
-    parts.at(-1)?.push(row);
-    partLength += row.length + 1;
   }
   return parts;
 }
@@ -85,7 +92,11 @@ export function formatRegisterParts(
 ): RegisterPart[] {
   const { t } = locale;
   const header = formatRow(EXPORTED_FIELDS.map((field) => t(`field.${field}`)));
-  const parts = splitIntoParts(clientCases.map((clientCase) => formatClientRow(locale, clientCase, today)));
+  // Import skips a row that matches a stored client, so clients with one name and number share a part.
+  const caseGroups = [...groupByKey(clientCases, ({ client }) => getSearchKey(client)).values()];
+  const parts = splitIntoParts(
+    caseGroups.map((group) => group.map((clientCase) => formatClientRow(locale, clientCase, today))),
+  );
   return parts.map((rows, index) => {
     const title = joinDetails([
       t('registerExport.tableTitle', { count: rows.length }),

@@ -4,8 +4,10 @@ import { clientCaseArbitrary } from '../../test/support/arbitraries';
 import { PROPERTY_OPTIONS } from '../../test/support/property';
 import { createTestStore, loadStoredRecords } from '../../test/support/testStore';
 import { listUnfiledChanges } from '../domain/changes';
+import { getSearchKey } from '../domain/clientSearch';
 import { reviewImport } from '../domain/clientTable/importReview';
 import { parseClientTable } from '../domain/clientTable/parseClientTable';
+import { compareStrings } from '../domain/collections';
 import { listOpenDeadlines } from '../domain/deadlines';
 import { listUnfiledPeriodEnds } from '../domain/fiscalPeriods';
 import { getLicenseTerm } from '../domain/renewal';
@@ -23,7 +25,10 @@ const INTERNAL_FIELDS = {
 };
 
 function describeClients(clientCases) {
-  return clientCases.map((clientCase) => ({
+  const sortedCases = clientCases.toSorted((left, right) =>
+    compareStrings(getSearchKey(left.client), getSearchKey(right.client)),
+  );
+  return sortedCases.map((clientCase) => ({
     ...clientCase.client,
     ...INTERNAL_FIELDS,
     term: getLicenseTerm(clientCase),
@@ -33,12 +38,14 @@ function describeClients(clientCases) {
 }
 
 function describeDeadlines(clientCases) {
-  return listOpenDeadlines(clientCases, TODAY).map(({ clientCase, kind, dueDate, laterUnfiledCount }) => [
-    clientCase.client.tradeName,
-    kind,
-    dueDate,
-    laterUnfiledCount,
-  ]);
+  return listOpenDeadlines(clientCases, TODAY)
+    .map(({ clientCase, kind, dueDate, laterUnfiledCount }) => [
+      clientCase.client.tradeName,
+      kind,
+      dueDate,
+      laterUnfiledCount,
+    ])
+    .sort();
 }
 
 describe('export, then import into an empty app', () => {
@@ -48,7 +55,7 @@ describe('export, then import into an empty app', () => {
         const { actions, database } = await createTestStore();
         const [{ text }] = formatRegisterParts(LOCALES[language], clientCases, TODAY);
 
-        await actions.importClients(reviewImport(parseClientTable(text).rows, [], TODAY).readyFields, {
+        await actions.importClients(reviewImport(parseClientTable(text), [], TODAY).readyFields, {
           areOverdueReportsFiled: true,
         });
 

@@ -1,6 +1,7 @@
-import { matchHeader, mayHoldExpiryDate } from './headerNames';
+import { detectField } from './columnDetection';
+import { getHeaderRank, type HeaderKind, matchHeader, mayHoldExpiryDate } from './headerNames';
+import { isBlankCell } from './rowReader';
 import type { SplitTable } from './splitTable';
-import { parseAuthority, parseLicenseType, parseStatus } from './termCells';
 
 /** What a column can be read as. `unmatched` goes into the notes under its header. */
 export const COLUMN_FIELDS = [
@@ -29,6 +30,7 @@ export type ColumnOverrides = Partial<Record<number, ColumnField>>;
 export interface TableColumn {
   index: number;
   header: string;
+  headerKind: HeaderKind | null;
   field: ColumnField;
   /** The first non-empty cell. */
   sampleValue: string;
@@ -38,60 +40,37 @@ export interface TableColumn {
 /** The fields that more than one column can be read as. */
 const REPEATABLE_FIELDS: readonly ColumnField[] = ['trades', 'licenseDate', 'notes', 'unmatched', 'ignored'];
 
-function classifyValues(values: readonly string[]): ColumnField {
-  if (values.some((value) => !parseAuthority(value).code)) return 'authority';
-  if (values.some((value) => !parseLicenseType(value).code)) return 'licenseType';
-  return values.some((value) => !parseStatus(value).code) ? 'status' : 'unmatched';
-}
-
-function detectField(header: string, values: readonly string[], hasLicenseDateHeader: boolean): ColumnField {
-  const kind = header === '' ? 'rowNumber' : matchHeader(header)?.kind;
-  switch (kind) {
-    case undefined:
-      return 'unmatched';
-    case 'rowNumber':
-      return values.every((value) => /^[\d０-９]{1,4}$/.test(value)) ? 'ignored' : 'unmatched';
-    case 'validity':
-      return hasLicenseDateHeader ? 'unmatched' : 'licenseDate';
-    case 'classification':
-      return classifyValues(values);
-    default:
-      return kind;
-  }
-}
-
-/** Orders the columns that claim one field: the user's choice, then the most specific header. */
-function getPriority({ index, header }: TableColumn, overrides: ColumnOverrides): number {
-  if (overrides[index]) return -1;
-  const match = matchHeader(header);
-  return match && match.kind !== 'classification' ? match.rank : Number.MAX_SAFE_INTEGER;
+/** Orders the columns that claim one field: the user's choice first, then by the rank of the header. */
+function compareClaims(left: TableColumn, right: TableColumn, overrides: ColumnOverrides): number {
+  return (
+    Number(right.index in overrides) - Number(left.index in overrides) ||
+    getHeaderRank(left.header) - getHeaderRank(right.header)
+  );
 }
 
 /** Decides what each column is read as. */
 export function assignColumns(table: SplitTable, overrides: ColumnOverrides): TableColumn[] {
-  const indexes = table.columnIndexes;
-  const hasLicenseDateHeader = indexes.some(
-    (index) => matchHeader(table.headers[index] ?? '')?.kind === 'licenseDate',
-  );
-
-  const columns = indexes.map((index): TableColumn => {
-    const header = table.headers[index] ?? '';
-    const values = table.rows.map(({ cells }) => cells[index] ?? '').filter(Boolean);
-    const field = overrides[index] ?? detectField(header, values, hasLicenseDateHeader);
+  const contents = table.columnIndexes.map((index) => ({
+    index,
+    header: table.headers[index] ?? '',
+    values: table.rows.map(({ cells }) => cells[index] ?? '').filter((text) => !isBlankCell(text)),
+  }));
+  const columns = contents.map((content, position): TableColumn => {
+    const { index, header, values } = content;
+    const field = overrides[index] ?? detectField(content, contents[position - 1], contents[position + 1]);
     return {
       index,
       header,
+      headerKind: matchHeader(header)?.kind ?? null,
       field,
       sampleValue: values[0] ?? '',
       mayHoldExpiryDate: mayHoldExpiryDate(header),
     };
   });
 
-  const columnsByPriority = [...columns].sort(
-    (left, right) => getPriority(left, overrides) - getPriority(right, overrides),
-  );
+  const columnsByClaim = [...columns].sort((left, right) => compareClaims(left, right, overrides));
   return columns.map((column) => {
-    const isFirst = columnsByPriority.find(({ field }) => field === column.field) === column;
+    const isFirst = columnsByClaim.find(({ field }) => field === column.field) === column;
     return isFirst || REPEATABLE_FIELDS.includes(column.field) ? column : { ...column, field: 'unmatched' };
   });
 }
@@ -106,4 +85,9 @@ export function overrideColumn(
     ([, other]) => other !== field || REPEATABLE_FIELDS.includes(field),
   );
   return { ...Object.fromEntries(keptEntries), [columnIndex]: field };
+}
+
+/** Returns the header of the first column that is read as `field`, or an empty string. */
+export function getFieldHeader(columns: readonly TableColumn[], field: ColumnField): string {
+  return columns.find((column) => column.field === field)?.header ?? '';
 }

@@ -25,6 +25,8 @@ describe('parseDate', () => {
     '2021年（令和3年）6月10日',
     '令和3年(2021年)6月10日',
     'H33.6.10',
+    '令和3年6月10日付',
+    'R3.6.10（更新）',
     'Jun 10, 2021',
     'Thursday, June 10th, 2021',
     '10-Jun-2021',
@@ -83,7 +85,14 @@ describe('parseLicenseDate', () => {
     expect(parseLicenseDate(text, true)).toEqual({ value: '2021-06-10' });
   });
 
-  it.each(['R8.6.9', '～R8.6.9', 'R8.6.9～R3.6.10'])('rejects %s where a range is required', (text) => {
+  it.each(['R8.6.9', '～R8.6.9'])('rejects %s where a range is required', (text) => {
     expect(parseLicenseDate(text, true)).toEqual({ code: 'rangeRequired' });
   });
+
+  it.each(['R5.10.1～R8.9.30', 'R8.6.9～R3.6.10'])(
+    'rejects the range %s, which is shorter than a term',
+    (text) => {
+      expect(parseLicenseDate(text, true)).toEqual({ code: 'expiryConflict' });
+    },
+  );
 });

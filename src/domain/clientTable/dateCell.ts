@@ -7,6 +7,7 @@ import {
   MAX_DATE,
   MIN_DATE,
 } from '../calendarDate';
+import { getExpiryDate } from '../deadlineRules';
 import { type Era, ERA_START_DATES } from '../japaneseEra';
 import { DASH_PATTERN } from '../searchText';
 import type { CellResult } from './cellError';
@@ -28,9 +29,9 @@ const MONTH_ABBREVIATIONS = [
 const MONTH_NAME_PATTERN =
   /^(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|(?:nov|dec)(?:ember)?)$/;
 const ERA_PATTERN = /^(?:(令和?|reiwa|r)|平成?|heisei|h)[\s.]*(?=\d)/;
-/** A weekday or a second spelling of the year in brackets, or a weekday in front. */
+/** Words around a date that do not change it, such as a weekday or a second spelling of the year. */
 const ANNOTATION_PATTERN =
-  /\((?:[日月火水木金土](?:曜日?)?|[a-z]{3}|(?:令和|平成|reiwa|heisei|[rh])? ?\d{1,4}年?)\)|^(?:sun|mon|tue|wed|thu|fri|sat)[a-z]*[.,]? /g;
+  /\((?:[日月火水木金土](?:曜日?)?|新規|更新|[a-z]{3}|(?:令和|平成|reiwa|heisei|[rh])? ?\d{1,4}年?)\)|^(?:sun|mon|tue|wed|thu|fri|sat)[a-z]*[.,]? |付け?$/g;
 /** A time with a zone may be on another local day, so a zone is accepted at midnight only. */
 const TIME_PATTERN =
   /[ t](?:00:00(?::00(?:\.0+)?)?(?:z|[+-][\d:]{2,5})|\d{1,2}:\d{2}(?::\d{2}(?:\.\d+)?)?(?: ?[ap]m)?)$/;
@@ -45,7 +46,9 @@ const RANGE_PATTERNS = [
 const EXCEL_EPOCH = '1899-12-30';
 const MAX_DATE_TEXT_LENGTH = 100;
 
+/** Returns an empty string, which is no date, for text that is too long to be one. */
 export function normalizeDateText(text: string): string {
+  if (text.length > MAX_DATE_TEXT_LENGTH) return '';
   return text
     .normalize('NFKC')
     .toLowerCase()
@@ -118,13 +121,18 @@ export function parseDate(text: string): CellResult<CalendarDate> {
   return isYearLast ? buildYearLastDate(first, second, third) : buildDate(era, first, second, third);
 }
 
+/** Reports whether `endText` is a date before the expiry that the app would show for `licenseDate`. */
+export function endsBeforeExpiry(licenseDate: CalendarDate, endText: string): boolean {
+  const end = parseDate(endText);
+  return !end.code && end.value < getExpiryDate(licenseDate);
+}
+
 /**
  * Reads a date, or the start of a validity range. With `requiresRange`, a single date is an error, because
  * in such a column it may be the expiry date.
  */
 export function parseLicenseDate(text: string, requiresRange: boolean): CellResult<CalendarDate> {
   const normalizedText = normalizeDateText(text);
-  if (normalizedText.length > MAX_DATE_TEXT_LENGTH) return { code: 'dateInvalid' };
   const singleDate = parseDate(normalizedText);
   if (!singleDate.code) return requiresRange ? { code: 'rangeRequired' } : singleDate;
 
@@ -133,6 +141,5 @@ export function parseLicenseDate(text: string, requiresRange: boolean): CellResu
   const [, startText = '', endText = ''] = rangeMatch;
   if (startText.trim() === '') return { code: 'rangeRequired' };
   const start = parseDate(startText);
-  const end = parseDate(endText);
-  return !start.code && !end.code && end.value < start.value ? { code: 'rangeRequired' } : start;
+  return !start.code && endsBeforeExpiry(start.value, endText) ? { code: 'expiryConflict' } : start;
 }

@@ -7,7 +7,7 @@ const TODAY = '2026-08-03';
 
 function reviewRows(rowsText, storedCases = []) {
   return reviewImport(
-    parseClientTable(`商号,許可番号,許可日,決算月,未提出の決算期\n${rowsText}`).rows,
+    parseClientTable(`商号,許可番号,許可日,決算月,未提出の決算期\n${rowsText}`),
     storedCases,
     TODAY,
   );
@@ -22,6 +22,20 @@ describe('reviewImport', () => {
     ['北星土木,般-5 第1号', 'ready'],
   ])('classifies %s as %s', (nameAndNumber, expectedOutcome) => {
     expect(reviewRows(`${nameAndNumber},,3`, [storedCase]).rows[0].outcome).toBe(expectedOutcome);
+  });
+
+  it('notes a stored name whose number differs', () => {
+    expect(reviewRows('青葉建設,般-10 第1号,,3', [storedCase]).rows[0].hasStoredName).toBe(true);
+  });
+
+  it.each([
+    ['2026/10/20', '', 'dateInFuture'],
+    ['R3.10.1', 'R3.8.20', 'renewalOutsideTerm'],
+    ['R3.10.1', 'R8.8.25', 'renewalOutsideTerm'],
+  ])('rejects license date %s with renewal filed "%s" as %s', (licenseDate, filedOn, code) => {
+    const table = parseClientTable(`商号,決算月,許可日,更新申請の提出日\n青葉,3,${licenseDate},${filedOn}`);
+
+    expect(reviewImport(table, [], TODAY).rows[0]).toMatchObject({ outcome: 'invalid', errors: [{ code }] });
   });
 
   it('points a repeated row to the earlier one', () => {

@@ -30,7 +30,7 @@ function getFirstTrackedPeriodEnd(
     return skipsLatestPeriod ? getNextPeriodEnd(fields, today) : getPreviousPeriodEnd(fields, today);
   }
   // The series starts after the last gap in the list, since a year in a gap has been filed.
-  let periodEnd = getNextPeriodEnd(fields, lastListedPeriodEnd);
+  let periodEnd = getNextPeriodEnd(fields, lastListedPeriodEnd < today ? lastListedPeriodEnd : today);
   while (fields.unfiledPeriodEnds.includes(getPreviousPeriodEnd(fields, periodEnd))) {
     periodEnd = getPreviousPeriodEnd(fields, periodEnd);
   }

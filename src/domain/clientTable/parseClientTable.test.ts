@@ -40,6 +40,9 @@ describe('columns', () => {
     '許可年月日',
     '許 可 日',
     '許可日（和暦）',
+    '有効期間（自）',
+    '許可有効期間（開始）',
+    '許可年月日（一般）',
     'License Date',
     'LICENCE_DATE',
     'ｌｉｃｅｎｓｅ　ｄａｔｅ',
@@ -90,6 +93,20 @@ describe('columns', () => {
 
   it('reads the license date from a validity range', () => {
     expect(parseSingleRow({ 有効期間: 'R3.6.10～R8.6.9' }).fields.licenseDate).toBe('2021-06-10');
+  });
+
+  it.each(['有効期限', '有効期間'])(
+    'accepts an expiry date under %s that agrees with the license date',
+    (header) => {
+      expect(parseSingleRow({ 許可日: 'R3.6.10', [header]: 'R8.6.9' }).errors).toEqual([]);
+    },
+  );
+
+  it.each(['', '日'])('reads the column "%s" beside the year-end as its day', (header) => {
+    expect(parseSingleRow({ 決算日: '3', [header]: '20' }).fields).toMatchObject({
+      fiscalEndMonth: 3,
+      fiscalEndDay: 20,
+    });
   });
 
   it('merges several trade columns in statutory order', () => {
@@ -147,6 +164,7 @@ describe('row errors', () => {
   it.each(
     [
       ['商号', '', 'tradeNameMissing'],
+      ['商号', '〃', 'tradeNameMissing'],
       ['商号', 'あ'.repeat(101), 'shortTextTooLong'],
       ['許可番号', '1'.repeat(501), 'mediumTextTooLong'],
       ['メモ', 'a'.repeat(10_001), 'longTextTooLong'],
@@ -170,6 +188,8 @@ describe('row errors', () => {
 
   it.each([
     [{ 許可日1: 'R3.6.10', 許可日2: 'R4.1.5' }, 'dateConflict'],
+    [{ 許可日: 'R6.2.1', 有効期間: 'R3.10.1～R8.9.30' }, 'dateConflict'],
+    [{ 許可日: 'R6.2.1', 有効期限: 'R8.9.30' }, 'expiryConflict'],
     [{ 決算月: '6', 決算日: '3/31' }, 'yearEndConflict'],
     [{ 決算月: '', 決算日: '10' }, 'yearEndMissing'],
   ])('rejects the combination %j as %s', (cells, code) => {

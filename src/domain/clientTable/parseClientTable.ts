@@ -10,6 +10,8 @@ export interface ParsedClientTable {
   rows: ParsedRow[];
   /** How many of the clients that a shared register's title states are not in the text. */
   missingRowCount: number;
+  /** True if the text has the title row that this app writes. */
+  isSharedRegister: boolean;
 }
 
 /** Detects a row whose cells cannot be trusted to be complete and under their headers. */
@@ -30,11 +32,13 @@ function getShapeErrorCode(
 /** Reads a client register that was pasted from a spreadsheet or shared by this app. */
 export function parseClientTable(text: string, columnOverrides: ColumnOverrides = {}): ParsedClientTable {
   const table = splitTable(text);
-  if ('code' in table) return { refusal: table, columns: [], rows: [], missingRowCount: 0 };
+  if ('code' in table)
+    return { refusal: table, columns: [], rows: [], missingRowCount: 0, isSharedRegister: false };
   const columns = assignColumns(table, columnOverrides);
 
+  const isSharedRegister = table.declaredRowCount !== null;
   const rows = table.rows.map((row): ParsedRow => {
-    const parsedRow = parseRow(columns, row, table.declaredRowCount !== null);
+    const parsedRow = parseRow(columns, row, isSharedRegister);
     const code = getShapeErrorCode(table, columns, row);
     return code ? { ...parsedRow, fields: null, errors: [{ code, column: '', value: '' }] } : parsedRow;
   });
@@ -42,6 +46,7 @@ export function parseClientTable(text: string, columnOverrides: ColumnOverrides 
     refusal: null,
     columns,
     rows,
+    isSharedRegister,
     missingRowCount: Math.max((table.declaredRowCount ?? 0) - rows.length, 0),
   };
 }

@@ -6,7 +6,7 @@ import { getFieldErrors } from '../validation';
 import { type CellError, type CellResult, parseEach } from './cellError';
 import { parseChanges } from './changesCell';
 import type { TableColumn } from './columns';
-import { parseDate, parseLicenseDate } from './dateCell';
+import { endsBeforeExpiry, parseDate, parseLicenseDate } from './dateCell';
 import { createRowReader, type RowReader } from './rowReader';
 import type { TableRow } from './splitTable';
 import { parseAuthority, parseLicenseType, parseStatus } from './termCells';
@@ -31,6 +31,8 @@ export interface ParsedRow {
   usesLicenseDefaults: boolean;
 }
 
+const DITTO_PATTERN = /^(?:〃|同上)$/;
+
 function readTexts(reader: RowReader): Pick<RowFields, 'tradeName' | 'licenseNumber' | 'notes'> | undefined {
   const noteLines = [
     ...reader.listCells('notes').map(({ text }) => text),
@@ -49,6 +51,7 @@ function readTexts(reader: RowReader): Pick<RowFields, 'tradeName' | 'licenseNum
       errors.tradeName === 'tradeNameRequired' ? 'tradeNameMissing' : 'shortTextTooLong',
       'tradeName',
     );
+  if (DITTO_PATTERN.test(reader.getText('tradeName'))) reader.addError('tradeNameMissing', 'tradeName');
   if (errors.licenseNumber) reader.addError('mediumTextTooLong', 'licenseNumber');
   if (errors.notes) reader.addError('longTextTooLong', 'notes');
   return data;
@@ -75,7 +78,14 @@ function readLicenseDate(reader: RowReader): CalendarDate | null {
     parseLicenseDate(text, column.mayHoldExpiryDate),
   );
   if (new Set(dates).size > 1) reader.addError('dateConflict', 'licenseDate');
-  return dates[0] ?? null;
+  const [licenseDate] = dates;
+  if (licenseDate === undefined) return null;
+  for (const { column, text } of reader.listCells('unmatched')) {
+    const isExpiryColumn = column.headerKind === 'expiry' || column.headerKind === 'validity';
+    if (isExpiryColumn && endsBeforeExpiry(licenseDate, text))
+      reader.errors.push({ code: 'expiryConflict', column: column.header, value: text });
+  }
+  return licenseDate;
 }
 
 /** Reads `field` from its own column, else from the other one (知事・一般), else from the license number. */

@@ -1,5 +1,5 @@
 import type { CellError, CellErrorCode, CellResult } from './cellError';
-import type { ColumnField, TableColumn } from './columns';
+import { type ColumnField, getFieldHeader, type TableColumn } from './columns';
 import { unescapeFormula } from './formulaEscape';
 
 type CellParser<Value> = (text: string, column: TableColumn) => CellResult<Value>;
@@ -19,9 +19,14 @@ export interface RowReader {
   addError: (code: CellErrorCode, field: ColumnField) => void;
 }
 
-const NONE_PATTERN = /^(?:[-‐‑‒–—―−ーｰ－─]+|なし|無し|none|n\/a)$/i;
+const NONE_PATTERN = /^(?:[-‐‑‒–—―−ーｰ－─]+|なし|無し|未取得|none|n\/a)$/i;
 /** In these fields a dash is the user's own text. */
 const VERBATIM_FIELDS: readonly ColumnField[] = ['tradeName', 'notes'];
+
+/** Reports whether a cell is empty, or says "none" with a dash or a word. */
+export function isBlankCell(text: string): boolean {
+  return text === '' || NONE_PATTERN.test(text);
+}
 
 export function createRowReader(
   columns: readonly TableColumn[],
@@ -34,7 +39,7 @@ export function createRowReader(
     const text = cells[column.index] ?? '';
     const isVerbatim =
       VERBATIM_FIELDS.includes(column.field) || (isSharedRegister && column.field === 'licenseNumber');
-    if (text === '' || (!isVerbatim && NONE_PATTERN.test(text))) continue;
+    if (text === '' || (!isVerbatim && isBlankCell(text))) continue;
     (cellsByField[column.field] ??= []).push({ column, text: unescapeFormula(text) });
   }
 
@@ -60,7 +65,7 @@ export function createRowReader(
   function addError(code: CellErrorCode, field: ColumnField): void {
     errors.push({
       code,
-      column: columns.find((column) => column.field === field)?.header ?? '',
+      column: getFieldHeader(columns, field),
       value: getText(field),
     });
   }

@@ -50,4 +50,22 @@ describe('splitTable', () => {
       rowNumber: 3,
     });
   });
+
+  it.each(['商号,許可日,決算月,備考', '商号,満了日,決算月'])(
+    'refuses a second table with the header %s',
+    (secondHeader) => {
+      expect(splitTable(`商号,許可日,決算月\n青葉,R3.6.10,3\n${secondHeader}\n北星,R8.9.22,9`)).toEqual({
+        code: 'secondHeader',
+        rowNumber: 3,
+      });
+    },
+  );
+
+  it('joins a subheader row to the merged headers above it', () => {
+    expect(splitTable('商号,有効期間,\n,自,至\n青葉,R3.6.10,R8.6.9').headers).toEqual([
+      '商号',
+      '有効期間（自）',
+      '有効期間（至）',
+    ]);
+  });
 });

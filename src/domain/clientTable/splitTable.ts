@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { matchHeader } from './headerNames';
+import { findHeaderPosition, isHeaderRow, isSubheaderRow, mergeSubheaders } from './headerRows';
 
 export const MAX_CHARACTER_COUNT = 2_000_000;
 export const MAX_ROW_COUNT = 5000;
@@ -14,6 +14,7 @@ export interface TableRefusal {
     | 'tooManyRows'
     | 'tooManyColumns'
     | 'noHeader'
+    | 'secondHeader'
     | 'noRows'
     | 'unbalancedQuote';
   rowNumber?: number;
@@ -34,35 +35,8 @@ export interface SplitTable {
   declaredRowCount: number | null;
 }
 
-const DELIMITERS = ['\t', ',', ';'];
-const HEADER_SEARCH_ROW_COUNT = 50;
 /** The first number after the app's name is the client count. */
 const REGISTER_TITLE_PATTERN = /^(?:Kyokacho client register|許可帳 顧客台帳)\D*(\d+)/;
-
-interface HeaderPosition {
-  delimiter: string;
-  rowIndex: number;
-  matchCount: number;
-}
-
-/** Finds the row, and the delimiter, with the most known headers. A title row would mislead papaparse. */
-function findHeaderPosition(text: string): HeaderPosition | undefined {
-  let best: HeaderPosition | undefined;
-  for (const delimiter of DELIMITERS) {
-    const { data } = Papa.parse<string[]>(text, {
-      delimiter,
-      newline: '\n',
-      preview: HEADER_SEARCH_ROW_COUNT,
-      fastMode: false,
-    });
-    for (const [rowIndex, cells] of data.entries()) {
-      const kinds = cells.slice(0, MAX_COLUMN_COUNT).flatMap((cell) => matchHeader(cell)?.kind ?? []);
-      const matchCount = new Set(kinds).size;
-      if (matchCount > (best?.matchCount ?? 0)) best = { delimiter, rowIndex, matchCount };
-    }
-  }
-  return best;
-}
 
 function getDeclaredRowCount(cells: readonly string[]): number | null {
   const match = REGISTER_TITLE_PATTERN.exec(cells[0] ?? '');
@@ -80,34 +54,69 @@ function listUsedIndexes(delimiter: string, headers: readonly string[], rows: re
   return [...indexes].sort((left, right) => left - right);
 }
 
-/** Splits pasted text into its header and data rows, leaving out empty, title and repeated header rows. */
-export function splitTable(pastedText: string): SplitTable | TableRefusal {
-  if (pastedText.length > MAX_CHARACTER_COUNT) return { code: 'tooManyCharacters' };
-  if (pastedText.trim() === '') return { code: 'empty' };
-  const text = pastedText.replace(/\r\n?/g, '\n');
-  const headerPosition = findHeaderPosition(text);
-  if (!headerPosition) return { code: 'noHeader' };
-
-  const { delimiter, rowIndex: headerIndex } = headerPosition;
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
-  const headers = (data[headerIndex] ?? []).map((cell) => cell.trim());
-  const rows: TableRow[] = [];
-  let declaredRowCount: number | null = null;
-  for (const [index, rawCells] of data.entries()) {
+function listFilledRows(data: readonly string[][]): TableRow[] {
+  return data.flatMap((rawCells, index) => {
     const cells = rawCells.map((cell) => cell.trim());
-    if (cells.every((cell) => cell === '')) continue;
-    const titleCount = getDeclaredRowCount(cells);
-    const isHeader = headers.every((header, column) => header === (cells[column] ?? ''));
-    if (titleCount !== null) declaredRowCount = (declaredRowCount ?? 0) + titleCount;
-    else if (index > headerIndex && !isHeader) rows.push({ rowNumber: index + 1, cells });
-    if (rows.length > MAX_ROW_COUNT) return { code: 'tooManyRows' };
-  }
+    return cells.some(Boolean) ? [{ rowNumber: index + 1, cells }] : [];
+  });
+}
 
-  // A stray quote merges the rows after it. In a shared register, an unclosed one is where it was cut off.
-  const quoteError = errors.find(({ code }) => code !== 'MissingQuotes' || declaredRowCount === null);
-  if (quoteError) return { code: 'unbalancedQuote', rowNumber: (quoteError.row ?? 0) + 1 };
+/** Sums the client counts in the title rows of a shared register, or of several of its parts. */
+function sumDeclaredRowCounts(rows: readonly TableRow[]): number | null {
+  const counts = rows.flatMap(({ cells }) => getDeclaredRowCount(cells) ?? []);
+  return counts.length === 0 ? null : counts.reduce((sum, count) => sum + count);
+}
+
+function joinCells(cells: readonly string[]): string {
+  return cells.join('\t').trimEnd();
+}
+
+/** Separates the data rows from the title, header and subheader rows. */
+function buildTable(
+  filledRows: readonly TableRow[],
+  headerRowNumber: number,
+  delimiter: string,
+): SplitTable | TableRefusal {
+  const declaredRowCount = sumDeclaredRowCounts(filledRows);
+  let headers = filledRows.find(({ rowNumber }) => rowNumber === headerRowNumber)?.cells ?? [];
+  const headerText = joinCells(headers);
+  const otherRows = filledRows.filter(
+    ({ cells }) => getDeclaredRowCount(cells) === null && joinCells(cells) !== headerText,
+  );
+  let rows = otherRows.filter(({ rowNumber }) => rowNumber > headerRowNumber);
+  if (rows[0] && isSubheaderRow(rows[0].cells)) {
+    headers = mergeSubheaders(headers, rows[0].cells);
+    rows = rows.slice(1);
+  }
+  if (rows.length > MAX_ROW_COUNT) return { code: 'tooManyRows' };
+
+  // The rows of a second table would be skipped or misread. The row just above may group the headers.
+  const secondHeader = otherRows.find(
+    ({ rowNumber, cells }) => rowNumber !== headerRowNumber - 1 && isHeaderRow(cells),
+  );
+  if (secondHeader && declaredRowCount === null)
+    return { code: 'secondHeader', rowNumber: Math.max(secondHeader.rowNumber, headerRowNumber) };
   if (rows.length === 0) return { code: 'noRows' };
+
   const columnIndexes = listUsedIndexes(delimiter, headers, rows);
   if (columnIndexes.length > MAX_COLUMN_COUNT) return { code: 'tooManyColumns' };
   return { delimiter, headers, columnIndexes, rows, declaredRowCount };
+}
+
+/** Splits pasted text into its headers and data rows. */
+export function splitTable(pastedText: string): SplitTable | TableRefusal {
+  if (pastedText.length > MAX_CHARACTER_COUNT) return { code: 'tooManyCharacters' };
+  if (pastedText.trim() === '') return { code: 'empty' };
+  const text = pastedText.replace(/\r\n?/g, '\n').replaceAll('\0', '');
+  const headerPosition = findHeaderPosition(text);
+  if (!headerPosition) return { code: 'noHeader' };
+
+  const { delimiter, rowIndex } = headerPosition;
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  const filledRows = listFilledRows(data);
+  const isSharedRegister = sumDeclaredRowCounts(filledRows) !== null;
+  // A stray quote merges the rows after it. In a shared register, an unclosed one is where it was cut off.
+  const quoteError = errors.find(({ code }) => code !== 'MissingQuotes' || !isSharedRegister);
+  if (quoteError) return { code: 'unbalancedQuote', rowNumber: (quoteError.row ?? 0) + 1 };
+  return buildTable(filledRows, rowIndex + 1, delimiter);
 }

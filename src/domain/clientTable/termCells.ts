@@ -7,15 +7,15 @@ type TermPatterns<Term> = readonly (readonly [Term, RegExp])[];
 // The patterns match text that has passed through normalizeSearchText.
 const AUTHORITY_PATTERNS: TermPatterns<Authority> = [
   ['governor', /知事|governor|[都道府県]$/],
-  ['minister', /大臣|国土交通|国交|整備局|開発局|総合事務局|minister|mlit/],
+  ['minister', /大臣|国土交通|国交|整備局|地整|開発局|総合事務局|minister|mlit/],
 ];
 const LICENSE_TYPE_PATTERNS: TermPatterns<LicenseType> = [
   ['general', /般|general|ordinary/],
   ['special', /特(?!別)|special/],
 ];
 const STATUS_PATTERNS: TermPatterns<ClientStatus> = [
-  ['prospect', /^(?:見込み?(?:客|顧客)?|相談中?|prospect(?:ive)?|lead)$/],
-  ['engaged', /^(?:受任(?:中|済み?)?|engaged)$/],
+  ['prospect', /^(?:見込み?(?:客|顧客)?|(?:相談|商談|見積り?)中?|prospect(?:ive)?|lead)$/],
+  ['engaged', /^(?:受任(?:中|済み?)?|すぽっと|申請中|engaged)$/],
   ['retainer', /^(?:顧問(?:先|契約中?)?|retainer|retained)$/],
 ];
 

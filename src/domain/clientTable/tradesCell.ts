@@ -11,12 +11,15 @@ const MAX_NAME_WORD_COUNT = 3;
 const OTHER_STEMS: Partial<Record<string, string[]>> = {
   civilEngineering: ['土木一式'],
   buildingConstruction: ['建築一式'],
-  scaffoldingEarthwork: ['とび・土工・コンクリート', 'とび', '鳶', '鳶・土工'],
-  tileBrickBlock: ['タイル'],
+  scaffoldingEarthwork: ['とび・土工・コンクリート', 'とび', 'とび土', '鳶', '鳶・土工'],
+  tileBrickBlock: ['タイル', 'タイル・れんが・ブロツク'],
+  steelStructure: ['鋼構造'],
   paving: ['ほ装', 'ほ'],
-  dredging: ['浚渫'],
+  dredging: ['浚渫', 'しゆんせつ', 'しゆ'],
   interiorFinishing: ['内装', '内装仕上げ'],
   machineryInstallation: ['機械器具'],
+  telecommunications: ['通信'],
+  fireProtection: ['消防'],
 };
 
 function splitWords(text: string): string[] {

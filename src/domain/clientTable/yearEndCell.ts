@@ -5,11 +5,21 @@ import type { CellResult } from './cellError';
 import { getNamedMonth, normalizeDateText, parseDate, splitDateText } from './dateCell';
 
 /** Words around a year-end that do not change its meaning, since a month alone means the month's end. */
-const FILLER_PATTERN = /^毎年|^end of |(?:の?末日?|[ -]end)?期?(?:決算|締め?)?$/g;
+const FILLER_PATTERN = /^毎年|^end of |(?:の?\(?末日?\)?|[ -]end)?期?(?:決算|締め?|〆)?$/g;
+/** The start of a range such as 4月～3月, whose end is the year-end. */
+const RANGE_START_PATTERN = /^.+(?:[~〜]|から|[月日] ?-) ?|まで$/g;
 const END_OF_MONTH_PATTERN = /^(?:月?末日?|end of month|last)$/;
 const DAY_PATTERN = /^(\d{1,2})日?$/;
-/** Spreadsheets show the number 9.30 as `9.3`, and March 2026 as `Mar-26`. `10日` names no month. */
-const AMBIGUOUS_PATTERN = /^\d{1,2}\.[123]$|^[a-z]+-[012]\d$|^\d+日$/;
+const AMBIGUOUS_PATTERNS = [
+  // A spreadsheet shows the number 9.30 as 9.3, and March 2026 as Mar-26.
+  /^\d{1,2}\.[123]$/,
+  /^[a-z]+-[012]\d$/,
+  // A day or a term number with no month, or an era year with no era, as in 8/3期.
+  /^\d+[日期]$/,
+  /^\d{1,2}[/.-]\d{1,2}月?期$/,
+  // Two months.
+  /月.*月(?!末)/,
+];
 
 function parseMonth(token: string): number {
   return /^\d{1,2}$/.test(token) ? Number(token) : getNamedMonth(token);
@@ -32,13 +42,12 @@ function parseFullDate(text: string): CellResult<FiscalYearEnd> {
   return result.value === getMonthEnd(result.value) ? buildYearEnd(month) : buildYearEnd(month, day);
 }
 
-/** Reads a month, a month and day, a year and month, or a full date. */
+/** Reads a month, a month and day, a year and month, a full date, or the end of a range of those. */
 export function parseYearEnd(text: string): CellResult<FiscalYearEnd> {
+  const endText = normalizeDateText(text).replace(RANGE_START_PATTERN, '');
+  if (AMBIGUOUS_PATTERNS.some((pattern) => pattern.test(endText))) return { code: 'yearEndInvalid' };
   // A numeric column that has passed through a floating-point type shows the month 3 as `3.0`.
-  const normalizedText = normalizeDateText(text)
-    .replace(FILLER_PATTERN, '')
-    .replace(/^(\d{1,2})\.0+$/, '$1');
-  if (AMBIGUOUS_PATTERN.test(normalizedText)) return { code: 'yearEndInvalid' };
+  const normalizedText = endText.replace(FILLER_PATTERN, '').replace(/^(\d{1,2})\.0+$/, '$1');
   if (/^\d{1,2} ?年/.test(normalizedText)) return { code: 'yearAmbiguous' };
   const { era, tokens } = splitDateText(normalizedText.replace(/^([01]\d)([0-3]\d)$/, '$1/$2'));
   const [first = '', second = ''] = tokens;

@@ -67,6 +67,7 @@ export const clientImport = {
   unfiled: { en: 'Not filed', ja: '未提出' },
   row: { en: 'Row {{rowNumber}}', ja: '{{rowNumber}}行目' },
   yearEnd: { en: '{{yearEnd}}', ja: '{{yearEnd}}決算' },
+  tradeCount_zero: { en: 'no trades', ja: '業種未設定' },
   tradeCount_one: { en: '{{count}} trade', ja: '{{count}}業種' },
   tradeCount_other: { en: '{{count}} trades', ja: '{{count}}業種' },
   noLicenseDate: { en: 'No license date', ja: '許可年月日なし' },
@@ -77,6 +78,10 @@ export const clientImport = {
   licenseDateDiffers: {
     en: 'The license date differs and is not updated. Pasted: {{pastedDate}}. Stored: {{storedDate}}.',
     ja: '許可年月日が異なります（上書きはしません）。貼り付け：{{pastedDate}}、登録済み：{{storedDate}}',
+  },
+  sameName: {
+    en: 'A client with this name and another number is already stored. This row adds a second one.',
+    ja: '同じ商号で許可番号の異なる顧客が登録済みです。この行は別の顧客として追加します。',
   },
   sameAsRow: {
     en: 'Same name and number as row {{rowNumber}}. Both are added.',
@@ -106,7 +111,8 @@ export const importRefusal = {
     en: 'No header row was found. Copy it too, with column names such as “Trade name” and “Fiscal year-end”.',
     ja: '見出しの行が見つかりません。「商号」「決算日」などの列名がある行も一緒にコピーしてください。',
   },
-  noRows: { en: 'There are no clients below the header row.', ja: '見出しの下に顧客の行がありません。' },
+  secondHeader: { en: 'Row {{rowNumber}} starts a second table with other columns. Paste one table at a time.', ja: '{{rowNumber}}行目から、列の異なる別の表が始まっています。表を1つずつ貼り付けてください。' },
+noRows: { en: 'There are no clients below the header row.', ja: '見出しの下に顧客の行がありません。' },
   unbalancedQuote: {
     en: 'Row {{rowNumber}} has a cell that starts with a quotation mark (") and does not end with one. Remove the mark and paste again.',
     ja: '{{rowNumber}}行目に、引用符（"）で始まり引用符で終わらないセルがあります。引用符を取り除いて貼り付け直してください。',
@@ -145,6 +151,18 @@ export const cellError = {
   dateConflict: {
     en: '{{column}} “{{value}}” differs from another license date in this row. Keep only the earliest current one.',
     ja: '{{column}}「{{value}}」が同じ行の別の許可年月日と異なります。有効な許可のうち最も早い日付だけを残してください。',
+  },
+  dateInFuture: {
+    en: '{{column}} “{{value}}” is in the future. Write the first day of the current term, not its expiry.',
+    ja: '{{column}}「{{value}}」は未来の日付です。満了日ではなく、現在の有効期間の初日を入力してください。',
+  },
+  expiryConflict: {
+    en: '{{column}} “{{value}}” ends less than five years after the license date. Write the first day of that term as the license date.',
+    ja: '{{column}}「{{value}}」は許可年月日から5年未満で満了しています。その有効期間の初日を許可年月日に入力してください。',
+  },
+  renewalOutsideTerm: {
+    en: '{{column}} “{{value}}” is not between the license date and today. Empty it unless the next renewal is pending.',
+    ja: '{{column}}「{{value}}」は許可年月日から今日までの日付ではありません。更新申請中でなければ空欄にしてください。',
   },
   yearAmbiguous: {
     en: '{{column}} “{{value}}” needs an era or a four-digit year, such as R3.6.10.',
@@ -220,7 +238,7 @@ export const registerExport = {
   excludedTitle: { en: 'What it does not contain', ja: '含まれないもの' },
   excludedMessage: {
     en: 'Filing history, filed changes, checklists, schedules, quotes, self-checks and fee defaults.',
-    ja: '提出履歴、提出済みの変更、書類リスト、日程、見積り、要件チェック、法定費用の既定額。',
+    ja: '提出履歴、提出済みの変更、必要書類リスト、日程、見積り、要件チェック、法定費用の既定額。',
   },
   restoreTitle: { en: 'On a new phone', ja: '新しい端末への移行' },
   restoreMessage: {

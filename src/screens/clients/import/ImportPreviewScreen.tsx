@@ -30,12 +30,12 @@ export function ImportPreviewScreen(): ReactNode {
   const [overdueAnswer, setOverdueAnswer] = useState<OverdueAnswer | null>(null);
 
   const table = useMemo(() => parseClientTable(pastedText, columnOverrides), [pastedText, columnOverrides]);
-  const review = useMemo(() => reviewImport(table.rows, storedCases, today), [table, storedCases, today]);
+  const review = useMemo(() => reviewImport(table, storedCases, today), [table, storedCases, today]);
   const count = review.counts.ready;
   const needsAnswer = review.overdueReportCount > 0 && overdueAnswer === null;
 
   function handleAdd(): void {
-    write.submit(
+    write.submitAction(
       () => importClients(review.readyFields, { areOverdueReportsFiled: overdueAnswer === 'filed' }),
       () => {
         setUiState({ clientQuery: '', statusFilter: 'all' });

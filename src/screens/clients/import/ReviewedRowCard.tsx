@@ -59,6 +59,7 @@ function listMessages(locale: Locale, row: ReviewedRow): string[] {
       t(`licenseType.${fields.licenseType}`),
       t('clientImport.tradeCount', { count: fields.trades.length }),
     ]),
+    ...(row.hasStoredName ? [t('clientImport.sameName')] : []),
     ...(row.repeatedRowNumber ? [t('clientImport.sameAsRow', { rowNumber: row.repeatedRowNumber })] : []),
   ];
 }
