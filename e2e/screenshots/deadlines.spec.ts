@@ -28,10 +28,11 @@ defineScenario('renewal', async (app, capture) => {
   await app.selectOption('kind.change');
   await capture('no-match');
   await app.selectOption('common.all');
-  for (const kind of ['kind.renewal', 'kind.fiscal']) {
-    await app.swipeRow(app.findRow(kind));
+  for (const kind of ['renewal', 'fiscal']) {
+    await app.swipeRow(app.findRow(`kind.${kind}`));
+    await capture(`filing-${kind}`);
     await app.tapButton('filing.markFiled');
-    await capture('attention');
+    await capture(`filed-${kind}`);
   }
   await app.swipeRow(app.findRow('kind.fiscal'));
   await capture('period-not-ended');
@@ -42,6 +43,11 @@ defineScenario('renewal', async (app, capture) => {
   await capture('filed');
   await app.tapButton('clientProfile.enterNewLicenseDate');
   await capture('new-license-date');
+  await app.pickDate('field.licenseDate', '2022-02-01');
+  await app.scrollBy(300);
+  await capture('corrected-date');
+  await app.pickDate('field.licenseDate', '2031-06-09');
+  await capture('future-date');
 });
 
 defineScenario(

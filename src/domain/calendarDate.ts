@@ -16,6 +16,7 @@ export const MIN_DATE: CalendarDate = '1989-01-08';
 export const MAX_DATE: CalendarDate = '2099-12-31';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
+const ZERO_CHAR_CODE = '0'.charCodeAt(0);
 
 function padTwoDigits(value: number): string {
   return value < 10 ? `0${value}` : String(value);
@@ -40,12 +41,17 @@ export function createClampedDate(year: number, month: number, day: number): Cal
   return `${year}-${padTwoDigits(month)}-${padTwoDigits(Math.min(day, getDaysInMonth(year, month)))}`;
 }
 
+/** Reads two decimal digits without allocating a substring; every deadline calls this many times. */
+function readTwoDigits(text: string, index: number): number {
+  return (text.charCodeAt(index) - ZERO_CHAR_CODE) * 10 + text.charCodeAt(index + 1) - ZERO_CHAR_CODE;
+}
+
 export function getYear(date: CalendarDate): number {
-  return Number(date.slice(0, 4));
+  return readTwoDigits(date, 0) * 100 + readTwoDigits(date, 2);
 }
 
 export function getDateParts(date: CalendarDate): DateParts {
-  return { year: getYear(date), month: Number(date.slice(5, 7)), day: Number(date.slice(8)) };
+  return { year: getYear(date), month: readTwoDigits(date, 5), day: readTwoDigits(date, 8) };
 }
 
 export function getCalendarMonth(date: CalendarDate): CalendarMonth {

@@ -26,6 +26,8 @@ export interface ClientDraft extends Pick<
   selectedFirstPeriodEnd: CalendarDate | null;
   /** Previously tracked periods that the user has unchecked. */
   removedPeriodEnds: readonly CalendarDate[];
+  /** True when the edited license date belongs to another license, so that the filed renewal must not move. */
+  isAnotherLicense: boolean;
 }
 
 export const NEW_CLIENT_DRAFT: ClientDraft = {
@@ -41,6 +43,7 @@ export const NEW_CLIENT_DRAFT: ClientDraft = {
   notes: '',
   selectedFirstPeriodEnd: null,
   removedPeriodEnds: [],
+  isAnotherLicense: false,
 };
 
 export const clientTextSchema = z.object({

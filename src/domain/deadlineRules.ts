@@ -17,6 +17,11 @@ export function getExpiryDate(licenseDate: CalendarDate): CalendarDate {
   return licenseDate.endsWith('-02-29') ? anniversary : addDays(anniversary, -1);
 }
 
+/** Inverts `getExpiryDate`. A term that began on Feb 29 is reported as beginning on Mar 1. */
+export function getTermStartDate(expiryDate: CalendarDate): CalendarDate {
+  return addMonths(addDays(expiryDate, 1), -LICENSE_TERM_MONTHS);
+}
+
 /** Regulation art. 5. */
 export function getRenewalDueDate(expiryDate: CalendarDate): CalendarDate {
   return addDays(expiryDate, -RENEWAL_LEAD_DAYS);

@@ -84,19 +84,35 @@ export function compareDeadlines(left: Deadline, right: Deadline): number {
   );
 }
 
+function deriveOpenDeadlines(clientCase: ClientCase, today: CalendarDate): Deadline[] {
+  const deadlines = listRenewalAndChangeDeadlines(clientCase, today);
+  const periodEnds = listUnfiledPeriodEnds(clientCase, today);
+  const oldestPeriodEnd = periodEnds[0];
+  if (oldestPeriodEnd !== undefined) {
+    const laterUnfiledCount = periodEnds
+      .slice(1)
+      .filter((periodEnd) => hasPeriodEnded(periodEnd, today)).length;
+    deadlines.push({ ...createFiscalDeadline(clientCase, oldestPeriodEnd, today), laterUnfiledCount });
+  }
+  return deadlines;
+}
+
+/** A write replaces one case. The others keep their deadline objects, so their rows do not render again. */
+const openDeadlinesCache = new WeakMap<ClientCase, { today: CalendarDate; deadlines: Deadline[] }>();
+
+function getCachedOpenDeadlines(clientCase: ClientCase, today: CalendarDate): Deadline[] {
+  const cached = openDeadlinesCache.get(clientCase);
+  if (cached?.today === today) return cached.deadlines;
+  const deadlines = deriveOpenDeadlines(clientCase, today);
+  openDeadlinesCache.set(clientCase, { today, deadlines });
+  return deadlines;
+}
+
 /** Lists each client's open renewal, unfiled changes and oldest unfiled fiscal report, soonest first. */
 export function listOpenDeadlines(clientCases: readonly ClientCase[], today: CalendarDate): Deadline[] {
-  const deadlines: Deadline[] = [];
-  for (const clientCase of clientCases) {
-    deadlines.push(...listRenewalAndChangeDeadlines(clientCase, today));
-    const [oldestPeriodEnd, ...laterPeriodEnds] = listUnfiledPeriodEnds(clientCase, today);
-    if (oldestPeriodEnd === undefined) continue;
-    deadlines.push({
-      ...createFiscalDeadline(clientCase, oldestPeriodEnd, today),
-      laterUnfiledCount: laterPeriodEnds.filter((periodEnd) => hasPeriodEnded(periodEnd, today)).length,
-    });
-  }
-  return deadlines.sort(compareDeadlines);
+  return clientCases
+    .flatMap((clientCase) => getCachedOpenDeadlines(clientCase, today))
+    .sort(compareDeadlines);
 }
 
 /** Lists everything unfiled that is due by `lastDate`, with one entry per fiscal period, soonest first. */

@@ -31,7 +31,7 @@ export function getDefaultFeeYen(feeDefaults: readonly FeeDefault[], feeKey: Fee
 }
 
 /**
- * Replaces the stored overrides with the amounts that differ from the statutory fee. Other fees are not
+ * Lists the amounts that differ from the statutory fee. Other fees are not
  * stored, so a release that updates a statutory fee reaches every user who has not overridden it.
  */
 export function listFeeOverrides(amountsYen: Record<FeeKey, number>): FeeDefault[] {

@@ -5,6 +5,12 @@ import { listUnfiledPeriodEnds } from './fiscalPeriods';
 const target = { kind: 'fiscal', periodKey: '2026-03-31' };
 
 describe('getFilingDateError', () => {
+  it('rejects a renewal that is dated before its term', () => {
+    expect(getFilingDateError({ kind: 'renewal', periodKey: '2031-06-09' }, '2026-06-09', '2026-08-03')).toBe(
+      'filedBeforeTermStart',
+    );
+  });
+
   it.each([
     ['2026-03-31', 'filedBeforePeriodEnd'],
     ['2026-04-01', undefined],

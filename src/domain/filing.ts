@@ -1,7 +1,9 @@
 import { addDays, type CalendarDate, MIN_DATE } from './calendarDate';
 import { compareStrings, removeById, upsertById } from './collections';
+import { getTermStartDate } from './deadlineRules';
 import { isPeriodTracked } from './fiscalPeriods';
 import type { ClientCase, FiledMark, FilingTarget } from './types';
+import type { ValidationCode } from './validation';
 
 export function findFiledMark(clientCase: ClientCase, target: FilingTarget): FiledMark | undefined {
   return clientCase.filedMarks.find(
@@ -16,8 +18,9 @@ export function listFilingHistory(clientCase: ClientCase): FiledMark[] {
     .sort((left, right) => compareStrings(right.filedOn, left.filedOn));
 }
 
-/** A fiscal report cannot be filed before its period has ended. */
+/** A fiscal report cannot be filed before its period has ended, nor a renewal before its term has begun. */
 export function getEarliestFilingDate({ kind, periodKey }: FilingTarget): CalendarDate {
+  if (kind === 'renewal') return getTermStartDate(periodKey);
   return kind === 'fiscal' ? addDays(periodKey, 1) : MIN_DATE;
 }
 
@@ -25,9 +28,10 @@ export function getFilingDateError(
   target: FilingTarget,
   filedOn: CalendarDate,
   today: CalendarDate,
-): 'filedInFuture' | 'filedBeforePeriodEnd' | undefined {
+): ValidationCode | undefined {
   if (filedOn > today) return 'filedInFuture';
-  return filedOn < getEarliestFilingDate(target) ? 'filedBeforePeriodEnd' : undefined;
+  if (filedOn >= getEarliestFilingDate(target)) return undefined;
+  return target.kind === 'renewal' ? 'filedBeforeTermStart' : 'filedBeforePeriodEnd';
 }
 
 /** Marks `target` as filed on `filedOn`, or re-dates its existing mark. */

@@ -53,16 +53,18 @@ export function isPeriodTracked(tracking: PeriodTracking, periodEnd: CalendarDat
 export function listTrackedPeriodEnds(
   tracking: PeriodTracking,
   date: CalendarDate,
-  excludedPeriodEnds: readonly CalendarDate[] = [],
+  excludedPeriodEnds: ReadonlySet<CalendarDate> = new Set(),
 ): CalendarDate[] {
   if (tracking.firstTrackedPeriodEnd === null) return [];
-  const periodEnds = tracking.priorPeriodEnds.filter((periodEnd) => !excludedPeriodEnds.includes(periodEnd));
-  for (let year = getYear(tracking.firstTrackedPeriodEnd); ; year += 1) {
+  const periodEnds = tracking.priorPeriodEnds.filter((periodEnd) => !excludedPeriodEnds.has(periodEnd));
+  let isComplete = false;
+  for (let year = getYear(tracking.firstTrackedPeriodEnd); !isComplete; year += 1) {
     const periodEnd = getPeriodEnd(tracking, year);
-    if (excludedPeriodEnds.includes(periodEnd)) continue;
+    if (excludedPeriodEnds.has(periodEnd)) continue;
     if (!periodEnds.includes(periodEnd)) periodEnds.push(periodEnd);
-    if (!hasPeriodEnded(periodEnd, date)) return periodEnds.sort();
+    isComplete = !hasPeriodEnded(periodEnd, date);
   }
+  return periodEnds.sort();
 }
 
 /** Lists the unfiled periods, oldest first, up to and including the first that has not ended on `date`. */
@@ -74,5 +76,5 @@ export function listUnfiledPeriodEnds(
   const filedPeriodEnds = filedMarks
     .filter(({ kind }) => kind === 'fiscal')
     .map(({ periodKey }) => periodKey);
-  return listTrackedPeriodEnds(client, date, filedPeriodEnds);
+  return listTrackedPeriodEnds(client, date, new Set(filedPeriodEnds));
 }

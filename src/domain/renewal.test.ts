@@ -1,5 +1,5 @@
 import { buildCase } from '../../test/support/builders';
-import { getAttentionReason, getLicenseTerm, replaceClient } from './renewal';
+import { getAttentionReason, getLicenseTerm, getRenewalFilingWarning, replaceClient } from './renewal';
 
 const filedCase = buildCase({
   licenseDate: '2021-06-10',
@@ -38,12 +38,14 @@ describe('replaceClient', () => {
     const clientCase = buildCase({
       licenseDate: '2021-06-10',
       filedMarks: [
-        { kind: 'renewal', periodKey: '2026-06-09' },
+        { id: 'moved', kind: 'renewal', periodKey: '2026-06-09' },
         { kind: 'renewal', periodKey: '2026-06-19' },
       ],
     });
 
-    expect(editLicenseDate(clientCase, '2021-06-20').filedMarks).toMatchObject([{ periodKey: '2026-06-19' }]);
+    expect(editLicenseDate(clientCase, '2021-06-20').filedMarks).toMatchObject([
+      { id: 'moved', periodKey: '2026-06-19' },
+    ]);
   });
 });
 
@@ -61,5 +63,27 @@ describe('getAttentionReason', () => {
     ['prospect', null],
   ])('for status %s with no license date returns %s', (status, expectedReason) => {
     expect(getAttentionReason(buildCase({ status, licenseDate: null }), '2026-08-03')).toBe(expectedReason);
+  });
+
+  it('reports a renewal that has been marked filed for over a year, before the term ends', () => {
+    const clientCase = buildCase({
+      licenseDate: '2024-06-10',
+      filedMarks: [{ kind: 'renewal', periodKey: '2029-06-09', filedOn: '2024-07-01' }],
+    });
+
+    expect(getAttentionReason(clientCase, '2025-07-02')).toBe('licenseDateOutdated');
+  });
+});
+
+describe('getRenewalFilingWarning', () => {
+  it.each([
+    ['2025-11-09', 'renewalEarly'],
+    ['2025-11-10', null],
+    ['2026-06-09', null],
+    ['2026-06-10', 'renewalAfterExpiry'],
+  ])('for a term through 2026-06-09 filed %s returns %s', (filedOn, expectedWarning) => {
+    expect(getRenewalFilingWarning({ kind: 'renewal', periodKey: '2026-06-09' }, filedOn)).toBe(
+      expectedWarning,
+    );
   });
 });

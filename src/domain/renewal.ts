@@ -1,5 +1,5 @@
 import { addMonths, type CalendarDate } from './calendarDate';
-import { getExpiryDate } from './deadlineRules';
+import { getExpiryDate, getRenewalDueDate } from './deadlineRules';
 import { findFiledMark } from './filing';
 import type { Client, ClientCase, FilingTarget } from './types';
 
@@ -34,7 +34,21 @@ export function isLicenseDateExpected({ status, licenseDate }: Client): boolean 
 export function getAttentionReason(clientCase: ClientCase, today: CalendarDate): AttentionReason | null {
   const term = getLicenseTerm(clientCase);
   if (term === null) return clientCase.client.status === 'retainer' ? 'licenseDateMissing' : null;
-  return term.renewalFiledOn !== null && term.expiryDate < today ? 'licenseDateOutdated' : null;
+  if (term.renewalFiledOn === null) return null;
+  // No application is pending for a year, so an older mark is outdated or was made by mistake.
+  const isOutdated = term.expiryDate < today || addMonths(term.renewalFiledOn, 12) < today;
+  return isOutdated ? 'licenseDateOutdated' : null;
+}
+
+/** Detects a filed date that is possible but unlikely for the renewal `target`. */
+export function getRenewalFilingWarning(
+  target: FilingTarget,
+  filedOn: CalendarDate,
+): 'renewalEarly' | 'renewalAfterExpiry' | null {
+  if (hasTermEnded(target, filedOn)) return 'renewalAfterExpiry';
+  return target.kind === 'renewal' && addMonths(filedOn, 6) < getRenewalDueDate(target.periodKey)
+    ? 'renewalEarly'
+    : null;
 }
 
 function isCorrection(previousDate: CalendarDate, nextDate: CalendarDate): boolean {

@@ -73,6 +73,12 @@ export function restoreScheduleDraft({ clientId, baseDate, authority, steps }: S
   };
 }
 
+/** Selects `client` and, unless the user has chosen an authority, prefills the client's. */
+export function assignScheduleClient(draft: ScheduleDraft, client: Client | undefined): ScheduleDraft {
+  const authority = client && !draft.isAuthorityEdited ? client.authority : draft.authority;
+  return { ...draft, clientId: client?.id ?? null, authority };
+}
+
 export function validateScheduleDraft(draft: ScheduleDraft): FieldErrors {
   return getFieldErrors(dayCountsSchema.safeParse(getDayCountTexts(draft)).error);
 }

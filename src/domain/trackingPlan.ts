@@ -1,5 +1,5 @@
 import { type CalendarDate, getYear } from './calendarDate';
-import { type ClientDraft, clientTextSchema, getDraftYearEnd } from './clientDraft';
+import { type ClientDraft, getDraftYearEnd } from './clientDraft';
 import { listIntegers } from './collections';
 import {
   getNextPeriodEnd,
@@ -10,7 +10,7 @@ import {
   listTrackedPeriodEnds,
   type PeriodTracking,
 } from './fiscalPeriods';
-import type { Client, ClientFields, FiscalYearEnd } from './types';
+import type { Client, FiscalYearEnd } from './types';
 
 /** The fiscal periods that saving a client draft would track. */
 export interface TrackingPlan {
@@ -81,28 +81,4 @@ export function listFirstPeriodChoices(
   return listIntegers(firstYear, lastYear)
     .map((year) => getPeriodEnd(yearEnd, year))
     .reverse();
-}
-
-/** Converts a draft that has passed `validateClientDraft`. */
-export function buildClientFields(
-  draft: ClientDraft,
-  storedClient: Client | undefined,
-  today: CalendarDate,
-): ClientFields {
-  const plan = planTracking(draft, storedClient, today);
-  if (plan === null) {
-    throw new RangeError(
-      `draft must have a valid year-end, got month ${String(draft.fiscalEndMonth)}, day ${draft.fiscalEndDay}`,
-    );
-  }
-  const { authority, licenseType, trades, licenseDate, status } = draft;
-  return {
-    ...clientTextSchema.parse(draft),
-    authority,
-    licenseType,
-    trades,
-    licenseDate,
-    status,
-    ...plan.tracking,
-  };
 }

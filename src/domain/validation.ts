@@ -11,6 +11,7 @@ export type ValidationCode =
   | 'fiscalDayInvalid'
   | 'filedInFuture'
   | 'filedBeforePeriodEnd'
+  | 'filedBeforeTermStart'
   | 'processingDaysInvalid'
   | 'stepDaysInvalid'
   | 'amountRequired'

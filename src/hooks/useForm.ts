@@ -4,14 +4,14 @@ import { type FieldErrors, omitRequiredErrors } from '../domain/validation';
 
 export interface Form<Draft> {
   draft: Draft;
-  /** An empty required field is reported only after `validate` has failed once. */
+  /** An empty required field is reported only after `checkValidity` has failed once. */
   errors: FieldErrors;
   isDirty: boolean;
   /** Pass to `ScrollBody`, which scrolls to the first error each time it increases. */
   failedValidationCount: number;
   updateDraft: (patch: Partial<Draft>) => void;
   /** Returns true if the draft can be saved. Otherwise reveals every error. */
-  validate: () => boolean;
+  checkValidity: () => boolean;
   /** Makes `savedDraft` the reference for `isDirty`. */
   markSaved: (savedDraft: Draft) => void;
 }
@@ -31,7 +31,7 @@ export function useForm<Draft extends object>(
     isDirty: JSON.stringify(draft) !== JSON.stringify(savedDraft),
     failedValidationCount,
     updateDraft: (patch) => setDraft((current) => ({ ...current, ...patch })),
-    validate: () => {
+    checkValidity: () => {
       const isValid = Object.keys(errors).length === 0;
       if (!isValid) setFailedValidationCount((count) => count + 1);
       return isValid;

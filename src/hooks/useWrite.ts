@@ -7,9 +7,9 @@ export interface WriteController {
   hasFailed: boolean;
   isSubmitting: boolean;
   /** Runs `action` every time it is called; for checkboxes and other direct edits. */
-  run: (action: WriteAction, onSuccess?: () => void) => void;
+  runAction: (action: WriteAction, onSuccess?: () => void) => void;
   /** Runs `action` unless an earlier submission is pending; for Save buttons. */
-  submit: (action: WriteAction, onSuccess?: () => void) => void;
+  submitAction: (action: WriteAction, onSuccess?: () => void) => void;
 }
 
 /** Runs store actions and turns a rejection into state. */
@@ -27,7 +27,7 @@ export function useWrite(): WriteController {
     });
   }
 
-  function submit(action: WriteAction, onSuccess?: () => void): void {
+  function submitAction(action: WriteAction, onSuccess?: () => void): void {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     setIsSubmitting(true);
@@ -40,7 +40,7 @@ export function useWrite(): WriteController {
   return {
     hasFailed,
     isSubmitting,
-    submit,
-    run: (action, onSuccess) => void executeAction(action, onSuccess),
+    submitAction,
+    runAction: (action, onSuccess) => void executeAction(action, onSuccess),
   };
 }

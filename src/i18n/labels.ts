@@ -79,3 +79,16 @@ export function formatDeadlineSubject(locale: Locale, deadline: Deadline, today:
     laterUnfiledCount > 0 ? locale.t('deadline.moreUnfiled', { count: laterUnfiledCount }) : null,
   ]);
 }
+
+/** Describes a deadline in one phrase for screen readers. */
+export function formatSpokenDeadline(locale: Locale, deadline: Deadline, today: CalendarDate): string {
+  const { t } = locale;
+  const parts = [
+    t(`kind.${deadline.kind}`),
+    t('deadline.dueOn', { date: locale.formatCalendarDate(deadline.dueDate) }),
+    formatDaysLeft(locale, deadline.daysLeft),
+    formatDeadlineSubject(locale, deadline, today),
+    formatClosedDayHint(locale, deadline.dueDate, today),
+  ];
+  return parts.filter(Boolean).join(t('common.listSeparator'));
+}

@@ -28,8 +28,9 @@ export type RootStackParams = {
   ClientEditor: {
     clientId?: string;
     prefilledLicenseDate?: CalendarDate;
-    /** Goes back after adding the client, instead of opening its page. */
-    returnsToCaller?: boolean;
+    focusesNotes?: boolean;
+    /** From a client picker: the id and initial name of the new client. Saving then returns to the picker. */
+    pickerRequest?: { clientId: string; tradeName: string };
   };
   ChangeEditor: { clientId: string; changeId?: string };
   FeeDefaults: undefined;

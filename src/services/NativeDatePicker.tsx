@@ -68,7 +68,7 @@ function IosDatePicker({
         display="spinner"
         locale={language}
         value={convertToLocalNoon(selectedDate)}
-        // iOS reuses the native view, so a bound that is left out keeps the previous picker's value.
+
         minimumDate={convertToLocalNoon(minimumDate)}
         maximumDate={convertToLocalNoon(maximumDate)}
         onValueChange={(_event, date) => setSelectedDate(convertToCalendarDate(date))}

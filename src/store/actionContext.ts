@@ -15,11 +15,11 @@ export interface ActionContext {
   createId: () => string;
   getTimestamp: () => Timestamp;
   /**
-   * Queues `update`, applies it to the records that are current when its turn comes, and publishes the
+   * Queues `update`, applies it to the records that are current when it is dequeued, and publishes the
    * result after the transaction commits. On failure it rejects and changes nothing.
    */
   commitRecords: (update: RecordsUpdate) => Promise<void>;
-  /** `commitRecords`, followed in the background by erasing every trace of the deleted rows from the file. */
+  /** `commitRecords`, followed by a compaction of the file, which the returned promise does not await. */
   commitDeletion: (update: RecordsUpdate) => Promise<void>;
   /** `commitRecords` for the case of one client. */
   commitCase: (clientId: string, update: (clientCase: ClientCase) => ClientCase) => Promise<void>;
@@ -50,7 +50,7 @@ export function createActionContext(
 
   function commitDeletion(update: RecordsUpdate): Promise<void> {
     const write = commitRecords(update);
-    // The deletion stands whether or not this succeeds, and the next deletion compacts the whole file again.
+    // A failure does not undo the commit, and the next deletion compacts the whole file again.
     enqueueWrite(() => repository.compactFile()).catch((error: unknown) => {
       console.warn('Compacting the database file failed:', error);
     });

@@ -79,6 +79,7 @@ const actionCall = fc.oneof(
 describe('a random sequence of concurrent actions with one failing statement', () => {
   it('leaves the store equal to a fresh load of the database', async () => {
     silenceWarnings();
+    const committedActionNames = new Set();
 
     await fc.assert(
       fc.asyncProperty(
@@ -90,7 +91,11 @@ describe('a random sequence of concurrent actions with one failing statement', (
           });
           database.failStatement(failingStatementOffset);
 
-          await Promise.allSettled(calls.map(([name, ...parameters]) => actions[name](...parameters)));
+          await Promise.allSettled(
+            calls.map(([name, ...parameters]) =>
+              actions[name](...parameters).then(() => committedActionNames.add(name)),
+            ),
+          );
 
           expect(getRecords()).toEqual(
             await loadStoredRecords(await TestDatabase.open(database.exportFile())),
@@ -99,5 +104,7 @@ describe('a random sequence of concurrent actions with one failing statement', (
       ),
       { ...PROPERTY_OPTIONS, numRuns: 200 },
     );
+
+    expect(committedActionNames).toEqual(new Set(Object.keys(ARGUMENTS_BY_ACTION)));
   });
 });

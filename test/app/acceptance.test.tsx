@@ -23,6 +23,10 @@ import {
   typeDeleteConfirmation,
 } from '../support/userActions';
 
+const { fetch, XMLHttpRequest, WebSocket } = globalThis;
+
+afterEach(() => Object.assign(globalThis, { fetch, XMLHttpRequest, WebSocket }));
+
 describe('acceptance checks', () => {
   it('1. shows both empty states after the disclaimer on a fresh install', async () => {
     await renderApp({ database: await TestDatabase.open() });
@@ -183,11 +187,7 @@ describe('acceptance checks', () => {
     const requestNetwork = jest.fn(() => {
       throw new TypeError('Network request failed');
     });
-    Object.assign(globalThis, {
-      fetch: requestNetwork,
-      XMLHttpRequest: requestNetwork,
-      WebSocket: requestNetwork,
-    });
+    for (const name of ['fetch', 'XMLHttpRequest', 'WebSocket']) globalThis[name] = requestNetwork;
     await renderApp({ now: '2026-04-20' });
 
     await fillNewClient({ licenseDate: '2021-06-10' });

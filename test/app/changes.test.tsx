@@ -8,6 +8,7 @@ import {
   getOption,
   openClient,
   openTab,
+  pickDate,
   selectOption,
   tapButton,
   tapCheckbox,
@@ -26,14 +27,22 @@ async function openChanges(caseOverrides = {}) {
 const storedChange = { id: 'change', description: 'New director' };
 
 describe('change log', () => {
-  it('preselects the window from the category and previews the due date', async () => {
+  it('preselects the window from the category', async () => {
     await openChanges();
     await tapButton('Log a change');
 
     await selectOption('Dedicated engineer');
 
     expect(getOption('2 weeks')).toBeChecked();
-    expect(screen.getByText('Due Fri, Apr 24, 2026')).toBeOnTheScreen();
+  });
+
+  it('previews the due date of a future change', async () => {
+    await openChanges();
+    await tapButton('Log a change');
+
+    await pickDate('Change date', '2026-06-01');
+
+    expect(screen.getByText('Due Wed, Jul 1, 2026')).toBeOnTheScreen();
   });
 
   it('keeps a window that the user has picked when the category changes', async () => {

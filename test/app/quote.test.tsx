@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildQuote } from '../support/builders';
+import { buildCase, buildQuote } from '../support/builders';
 import { renderApp } from '../support/renderApp';
 import { enterText, getOption, openTab, openTool, selectOption, tapButton } from '../support/userActions';
 
@@ -113,5 +113,19 @@ describe('fee quote', () => {
     await tapButton('Delete');
 
     expect(getOption('Quotes (0)')).toBeOnTheScreen();
+  });
+
+  it('keeps the quote of one client when the screen is reused for another', async () => {
+    const { loadRecords } = await openNewQuote({
+      clientCases: ['Aoba', 'Minato'].map((name) => buildCase({ id: name, tradeName: name })),
+    });
+
+    for (const name of ['Aoba', 'Minato']) {
+      await tapButton('Client');
+      await selectOption(name);
+      await tapButton('Share');
+    }
+
+    expect((await loadRecords()).quotes).toMatchObject([{ clientId: 'Aoba' }, { clientId: 'Minato' }]);
   });
 });

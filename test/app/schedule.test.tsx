@@ -2,14 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCase } from '../support/builders';
 import { renderApp } from '../support/renderApp';
-import {
-  enterText,
-  listDeadlineLabels,
-  openClient,
-  pickDate,
-  selectOption,
-  tapButton,
-} from '../support/userActions';
+import { enterText, openClient, pickDate, selectOption, tapButton } from '../support/userActions';
 
 async function openGenerator() {
   const app = await renderApp({ clientCases: [buildCase({ authority: 'minister' })] });
@@ -69,13 +62,14 @@ describe('schedule generator', () => {
 
   it('asks for a client when saving without one', async () => {
     const { loadRecords } = await openGenerator();
+    await selectOption('Minister');
     await tapButton('Generate');
 
     await tapButton('Save to client');
     await selectOption('Aoba Construction');
 
     expect((await loadRecords()).clientCases[0].schedules).toMatchObject([
-      { baseDate: '2026-08-03', processingDays: 30 },
+      { baseDate: '2026-08-03', processingDays: 90 },
     ]);
   });
 
@@ -106,15 +100,14 @@ describe('schedule generator', () => {
 
     expect(screen.getByText(/No schedules saved/)).toBeOnTheScreen();
   });
-});
 
-describe('year ahead', () => {
-  it('lists the filings of the month whose bar is tapped', async () => {
-    await renderApp({ clientCases: [buildCase({ licenseDate: '2021-11-14' })] });
-    await tapButton('Year');
+  it('shows the new dates before saving to a client of another authority', async () => {
+    await openGenerator();
+    await tapButton('Generate');
 
-    await selectOption('July 2027: 1 filing, Fiscal report 1');
+    await tapButton('Save to client');
+    await selectOption('Aoba Construction');
 
-    expect(listDeadlineLabels()).toEqual([expect.stringContaining('Fiscal report, Due Jul 31, 2027')]);
+    expect(screen.getByText('Mon, Nov 30, 2026')).toBeOnTheScreen();
   });
 });

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildCase, buildSelfCheckResults } from '../support/builders';
 import { renderApp } from '../support/renderApp';
 import {
+  fillNewClient,
   getButton,
   getCheckbox,
   getOption,
@@ -15,17 +16,23 @@ import {
 } from '../support/userActions';
 
 async function checkNetAssets(records = {}) {
-  await renderApp(records);
+  const app = await renderApp(records);
   await openTool('Self-check');
   await selectOption('Financial basis');
   await tapCheckbox('Net assets of ¥5M or more');
+  return app;
 }
 
 describe('self-check', () => {
-  it('counts the confirmed items beside the rule of their group', async () => {
+  it('counts the confirmed items', async () => {
     await checkNetAssets();
 
     expect(screen.getByText('1 of 3 confirmed')).toBeOnTheScreen();
+  });
+
+  it('says that one item of the group is enough', async () => {
+    await checkNetAssets();
+
     expect(screen.getByText('Any one')).toBeOnTheScreen();
   });
 
@@ -62,5 +69,16 @@ describe('self-check', () => {
     await tapButton('Delete');
 
     expect(getOption('Self-checks (0)')).toBeOnTheScreen();
+  });
+
+  it('is saved to a client that is added from the picker', async () => {
+    const { loadRecords } = await checkNetAssets();
+    await tapButton('Save to client');
+
+    await fillNewClient();
+    await tapButton('Save');
+
+    const { clientCases, selfCheckResults } = await loadRecords();
+    expect(selfCheckResults[0].clientId).toBe(clientCases[0].client.id);
   });
 });

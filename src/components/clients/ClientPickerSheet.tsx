@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { searchClientCases } from '../../domain/clientSearch';
 import type { Client } from '../../domain/types';
-import { useClientCases } from '../../hooks/useAppStore';
+import { useClientCase, useClientCases } from '../../hooks/useAppStore';
+import { useRecordId } from '../../hooks/useRecordId';
 import { useLocale } from '../../i18n/LocaleContext';
 import { useAppNavigation } from '../../navigation/routes';
 import { OptionRow } from '../fields/OptionRow';
@@ -32,11 +34,23 @@ export function ClientPickerSheet({
   const navigation = useAppNavigation();
   const clientCases = useClientCases();
   const [query, setQuery] = useState('');
+  const isFocused = useIsFocused();
+  const newClientId = useRecordId();
+  const newClient = useClientCase(newClientId)?.client;
 
   function dismissAndRun(callback: () => void): void {
     onDismiss();
     callback();
   }
+
+  const selectNewClient = useEffectEvent((client: Client) => dismissAndRun(() => onSelect(client)));
+
+  useEffect(() => {
+    if (isFocused && newClient) selectNewClient(newClient);
+  }, [isFocused, newClient]);
+
+  // A sheet is drawn above every screen, so it is hidden while the form for the new client is open.
+  if (!isFocused) return null;
 
   return (
     <Sheet
@@ -51,7 +65,11 @@ export function ClientPickerSheet({
             icon="add"
             label={t('clientList.add')}
             onPress={() =>
-              dismissAndRun(() => navigation.navigate('ClientEditor', { returnsToCaller: true }))
+              dismissAndRun(() =>
+                navigation.navigate('ClientEditor', {
+                  pickerRequest: { clientId: newClientId, tradeName: query },
+                }),
+              )
             }
           />
         </TwoColumns>

@@ -5,7 +5,7 @@ import { type CalendarDate, getDateParts, getYear } from '../../domain/calendarD
 import { getTargetProgress } from '../../domain/checklists';
 import type { Deadline } from '../../domain/deadlines';
 import { useToday } from '../../hooks/useAppStore';
-import { formatClosedDayHint, formatDaysLeft, formatDeadlineSubject } from '../../i18n/labels';
+import { formatSpokenDeadline } from '../../i18n/labels';
 import { useLocale } from '../../i18n/LocaleContext';
 import { formatProgress } from '../../i18n/numberFormats';
 import { mergeClassNames } from '../../theme/mergeClassNames';
@@ -13,7 +13,7 @@ import { Icon } from '../primitives/Icon';
 import { SplitRow } from '../primitives/SplitRow';
 import { Text } from '../primitives/Text';
 import { DaysLeftText } from './DaysLeftText';
-import { DeadlineSubjectText } from './DeadlineSubjectText';
+import { DeadlineDetails } from './DeadlineDetails';
 import { STATE_CLASS_NAMES } from './stateClassNames';
 
 function DateBand({ deadline, today }: { deadline: Deadline; today: CalendarDate }): ReactNode {
@@ -44,18 +44,11 @@ export function DeadlineRow({ deadline, onPress, onMarkFiled }: DeadlineRowProps
   const locale = useLocale();
   const { t } = locale;
   const today = useToday();
-  const { clientCase, kind, dueDate, daysLeft, state } = deadline;
-  const kindLabel = t(`kind.${kind}`);
-  const subject = formatDeadlineSubject(locale, deadline, today);
-  const closedDayHint = formatClosedDayHint(locale, dueDate, today);
+  const { clientCase, kind, daysLeft, state } = deadline;
   const progress = getTargetProgress(clientCase, deadline, today);
   const spokenParts = [
     clientCase.client.tradeName,
-    kindLabel,
-    t('deadline.dueOn', { date: locale.formatCalendarDate(dueDate) }),
-    formatDaysLeft(locale, daysLeft),
-    subject,
-    closedDayHint,
+    formatSpokenDeadline(locale, deadline, today),
     progress && t('deadline.documentProgress', { ...progress }),
   ];
 
@@ -74,20 +67,20 @@ export function DeadlineRow({ deadline, onPress, onMarkFiled }: DeadlineRowProps
       <DateBand deadline={deadline} today={today} />
       <View className="flex-1 justify-center px-3 py-2">
         <SplitRow>
-          <Text className="text-secondary text-muted">{kindLabel}</Text>
+          <Text className="text-secondary text-muted">{t(`kind.${kind}`)}</Text>
           <DaysLeftText daysLeft={daysLeft} />
         </SplitRow>
         <Text className="font-strong text-subheading text-title">{clientCase.client.tradeName}</Text>
         <SplitRow>
-          <DeadlineSubjectText deadline={deadline} />
+          {' '}
+          <DeadlineDetails deadline={deadline} />
           {progress && (
-            <View className="flex-row items-center gap-1">
+            <View className="flex-row items-center gap-1 self-end">
               <Icon name="document-text-outline" size={14} />
               <Text className="text-caption text-muted">{formatProgress(progress)}</Text>
             </View>
           )}
         </SplitRow>
-        {closedDayHint ? <Text className="text-caption text-muted">{closedDayHint}</Text> : null}
       </View>
     </Pressable>
   );

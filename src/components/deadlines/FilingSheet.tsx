@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { CalendarDate } from '../../domain/calendarDate';
 import { findFiledMark, getEarliestFilingDate, getFilingDateError } from '../../domain/filing';
+import { getRenewalFilingWarning } from '../../domain/renewal';
 import type { ClientCase, FilingTarget } from '../../domain/types';
 import { useActions, useToday } from '../../hooks/useAppStore';
 import { useWrite } from '../../hooks/useWrite';
@@ -36,13 +37,14 @@ export function FilingSheet({ clientCase, target, onDismiss }: FilingSheetProps)
   const filedOn = selectedDate ?? storedMark?.filedOn ?? today;
   const earliestDate = getEarliestFilingDate(target);
   const error = getFilingDateError(target, filedOn, today);
+  const warning = error ? null : getRenewalFilingWarning(target, filedOn);
 
   function restoreStoredMark(): Promise<void> {
     return storedMark ? markFiled(clientId, target, storedMark.filedOn) : markUnfiled(clientId, target);
   }
 
-  function submitAction(action: () => Promise<void>, confirmation: string): void {
-    write.submit(action, () => {
+  function submitAndConfirm(action: () => Promise<void>, confirmation: string): void {
+    write.submitAction(action, () => {
       onDismiss();
       showSnackbar(confirmation, restoreStoredMark);
     });
@@ -58,7 +60,7 @@ export function FilingSheet({ clientCase, target, onDismiss }: FilingSheetProps)
           confirmLabel={t(storedMark ? 'common.save' : 'filing.markFiled')}
           isConfirmDisabled={error !== undefined}
           onConfirm={() =>
-            submitAction(
+            submitAndConfirm(
               () => markFiled(clientId, target, filedOn),
               t(storedMark ? 'filing.dateSaved' : 'filing.marked'),
             )
@@ -79,7 +81,11 @@ export function FilingSheet({ clientCase, target, onDismiss }: FilingSheetProps)
       {today < earliestDate ? (
         <Notice
           tone="info"
-          message={t('filing.periodNotEnded', { date: locale.formatCalendarDate(earliestDate) })}
+          message={
+            target.kind === 'renewal'
+              ? t('validation.filedBeforeTermStart')
+              : t('filing.periodNotEnded', { date: locale.formatCalendarDate(earliestDate) })
+          }
         />
       ) : (
         <DateField
@@ -91,12 +97,18 @@ export function FilingSheet({ clientCase, target, onDismiss }: FilingSheetProps)
           onChange={setSelectedDate}
         />
       )}
+      {warning && (
+        <Notice
+          tone="warning"
+          message={t(`filing.${warning}`, { date: locale.formatCalendarDate(target.periodKey) })}
+        />
+      )}
       {storedMark && (
         <Button
           variant="destructiveLink"
           icon="arrow-undo-outline"
           label={t('filing.markUnfiled')}
-          onPress={() => submitAction(() => markUnfiled(clientId, target), t('filing.unmarked'))}
+          onPress={() => submitAndConfirm(() => markUnfiled(clientId, target), t('filing.unmarked'))}
         />
       )}
     </Sheet>

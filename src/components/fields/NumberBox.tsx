@@ -2,6 +2,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { Pressable, type TextInput, View } from 'react-native';
 
 import { yenAmountSchema } from '../../domain/numberInput';
+import { useLocale } from '../../i18n/LocaleContext';
 import { formatYen } from '../../i18n/numberFormats';
 import { mergeClassNames } from '../../theme/mergeClassNames';
 import { Text } from '../primitives/Text';
@@ -48,11 +49,11 @@ export function NumberBox({
       onPress={() => inputRef.current?.focus()}
       className={mergeClassNames(
         getFieldBoxClassName({ isInvalid, isFocused }),
-        'min-w-[88px] gap-1 px-3',
+        'min-w-[92px] justify-end gap-1 px-3',
         className,
       )}
     >
-      <View className="grow justify-center self-stretch">
+      <View className="min-w-8 justify-center self-stretch">
         <BareInput
           ref={inputRef}
           aria-label={label}
@@ -71,7 +72,7 @@ export function NumberBox({
           className={mergeClassNames('bg-field pl-1', !showsFormattedText && 'opacity-0')}
         >
           <Text className="text-right text-subheading">
-            {formattedText ?? text.slice(0, MAX_VISIBLE_LENGTH)}
+            {formattedText ?? (text.slice(0, MAX_VISIBLE_LENGTH) || placeholder)}
           </Text>
         </View>
       </View>
@@ -81,11 +82,12 @@ export function NumberBox({
 }
 
 export function YenBox(props: YenBoxProps): ReactNode {
+  const { t } = useLocale();
   const amountYen = yenAmountSchema.safeParse(props.text).data;
   return (
     <NumberBox
       {...props}
-      placeholder="¥0"
+      placeholder={t('field.amount')}
       formattedText={amountYen === undefined ? undefined : formatYen(amountYen)}
       className="min-w-[116px]"
     />

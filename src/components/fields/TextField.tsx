@@ -1,7 +1,8 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { type TextInput, type TextInputProps, View } from 'react-native';
+import { type TextInput, type TextInputProps, useWindowDimensions, View } from 'react-native';
 
 import { mergeClassNames } from '../../theme/mergeClassNames';
+import { useThemeColors } from '../../theme/useThemeColors';
 import { BareInput } from './BareInput';
 import { Field, type FieldProps, getFieldBoxClassName } from './Field';
 
@@ -19,7 +20,7 @@ type InputOptions = Pick<
 
 interface TextBoxProps extends InputOptions {
   label: string;
-  /** Read once. To replace the text, remount the box with another `key`. */
+  /** The current text. It is read on mount only: to replace it, remount the box with another `key`. */
   initialText: string;
   onChangeText: (text: string) => void;
   isInvalid?: boolean;
@@ -29,7 +30,7 @@ interface TextBoxProps extends InputOptions {
 }
 
 /** Uncontrolled, because a `value` or `maxLength` prop interrupts Japanese IME composition on iOS. */
-export function TextBox({
+function UncontrolledTextBox({
   label,
   initialText,
   isInvalid,
@@ -59,6 +60,13 @@ export function TextBox({
       {trailing}
     </View>
   );
+}
+
+/** A native input reverts to `defaultValue` when its color or font scale changes, so those remount it. */
+export function TextBox(props: TextBoxProps): ReactNode {
+  const textColor = useThemeColors().text;
+  const { fontScale } = useWindowDimensions();
+  return <UncontrolledTextBox key={`${textColor}:${fontScale}`} {...props} />;
 }
 
 export function TextField({ isRequired, hint, error, ...boxProps }: FieldProps & TextBoxProps): ReactNode {

@@ -27,7 +27,7 @@ export function ConfirmSheet({
   const write = useWrite();
 
   function handleConfirm(): void {
-    write.submit(action, () => {
+    write.submitAction(action, () => {
       onDismiss();
       onSuccess();
     });

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
@@ -24,6 +25,7 @@ export function ListBody<Item>({
   ...listProps
 }: ListBodyProps<Item>): ReactNode {
   const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });

@@ -1,7 +1,8 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { createContext, type ReactNode, use, useState } from 'react';
 import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_COLUMN_STYLE } from '../../theme/tokens';
@@ -28,20 +29,25 @@ export function Screen({ header, toolbar, footer, floatingButton, children }: Sc
   const tabBarHeight = use(TabBarLayoutContext)?.height;
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const [footerHeight, setFooterHeight] = useState(0);
+  // The keyboard's height is a negative translation. It covers the tab bar or the inset before the footer.
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  const heightBelowFooter = tabBarHeight ?? insets.bottom;
+  const dockStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.min(keyboardOffset.value + heightBelowFooter, 0) }],
+  }));
 
   return (
     <View className="flex-1 bg-background">
       <View className="bg-header" style={{ paddingTop: insets.top }}>
         <View style={PAGE_COLUMN_STYLE}>{header}</View>
       </View>
-      {toolbar ? <View style={PAGE_COLUMN_STYLE}>{toolbar}</View> : null}
+      {toolbar}
       <View className="flex-1" style={{ marginBottom: (footer ? footerHeight : 0) + bottomInset }}>
         <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
       </View>
-      <KeyboardStickyView
-        offset={{ opened: tabBarHeight ?? insets.bottom }}
+      <Animated.View
         pointerEvents="box-none"
-        style={{ position: 'absolute', bottom: 0, width: '100%' }}
+        style={[{ position: 'absolute', bottom: 0, width: '100%' }, dockStyle]}
       >
         <View pointerEvents="box-none" style={PAGE_COLUMN_STYLE}>
           {floatingButton}
@@ -59,7 +65,7 @@ export function Screen({ header, toolbar, footer, floatingButton, children }: Sc
             </View>
           ) : null}
         </View>
-      </KeyboardStickyView>
+      </Animated.View>
     </View>
   );
 }

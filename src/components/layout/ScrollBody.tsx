@@ -9,9 +9,9 @@ import { FooterHeightContext } from './Screen';
 /** The mounted field error messages of the enclosing `ScrollBody`. */
 export const ErrorViewsContext = createContext<Set<View> | null>(null);
 
-/** Room below the caret for the rest of the field and its error message. */
+/** Margin below the caret for the rest of the field and its error message. */
 const CARET_MARGIN = 48;
-/** Room above an error message for its field and label. */
+/** Margin above an error message for its field and label. */
 const ERROR_MARGIN = 120;
 
 interface ScrollBodyProps {
@@ -48,6 +48,8 @@ export function ScrollBody({ failedValidationCount = 0, children }: ScrollBodyPr
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
+      // In the default mode, Android cannot scroll a form that fitted the screen before the keyboard opened.
+      mode="layout"
       bottomOffset={footerHeight + CARET_MARGIN}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1 }}

@@ -5,7 +5,8 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface EmptyStateProps {
-  icon: IconName;
+  /** Omitted where the keyboard may leave little space. */
+  icon?: IconName;
   title: string;
   message: string;
   /** The buttons for what to do next. */
@@ -15,9 +16,11 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
   return (
     <View className="w-full max-w-sm grow items-center justify-center gap-3 self-center px-3 py-8">
-      <View className="mb-1 h-28 w-28 items-center justify-center rounded-full bg-primaryTint">
-        <Icon name={icon} color="primaryText" size={52} />
-      </View>
+      {icon && (
+        <View className="mb-1 h-28 w-28 items-center justify-center rounded-full bg-primaryTint">
+          <Icon name={icon} color="primaryText" size={52} />
+        </View>
+      )}
       <Text role="heading" className="text-center font-strong text-heading text-title">
         {title}
       </Text>

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-/** Decorative: text beside it states the value. `fraction` is clamped to [0, 1]. */
-export function ProgressBar({ fraction }: { fraction: number }): ReactNode {
-  const percent = Math.min(Math.max(fraction, 0), 1) * 100;
+/** Decorative: text beside it states the value. `value` is clamped to [0, `maximum`]. */
+export function ProgressBar({ value, maximum }: { value: number; maximum: number }): ReactNode {
+  const percent = Math.min(Math.max(value / maximum, 0), 1) * 100;
   const fillStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%` as const) }));
   return (
     <View aria-hidden className="h-1.5 overflow-hidden rounded-full bg-border">

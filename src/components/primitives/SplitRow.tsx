@@ -12,7 +12,7 @@ export function LabeledValue({ label, value }: { label: string; value: string })
   return (
     <SplitRow>
       <Text className="shrink text-secondary text-muted">{label}</Text>
-      <Text className="shrink text-secondary">{value}</Text>
+      <Text className="shrink grow text-right text-secondary">{value}</Text>
     </SplitRow>
   );
 }

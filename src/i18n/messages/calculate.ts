@@ -1,9 +1,9 @@
 export const calculate = {
   subtitle: { en: 'Tools for client interviews', ja: '面談で使えるツール' },
-  selfCheckSummary: { en: 'Go through the four license requirements', ja: '許可の4つの要件を順に確認します' },
+  selfCheckSummary: { en: 'Go through the four license requirements', ja: '許可の4つの要件を順に確認' },
   quoteSummary: {
     en: 'Add up statutory and office fees, then share',
-    ja: '法定費用と報酬額を合計して共有します',
+    ja: '法定費用と報酬額を合計して共有',
   },
   saved: { en: 'Saved', ja: '保存済み' },
   savedQuotes: { en: 'Quotes ({{count}})', ja: '見積り（{{count}}）' },
@@ -26,7 +26,7 @@ export const selfCheck = {
   },
   area: { en: 'Requirement', ja: '要件' },
   anyOf: { en: 'Any one', ja: 'いずれか1つ' },
-  allOf: { en: 'All required', ja: 'すべて' },
+  allOf: { en: 'All required', ja: 'すべて必要' },
   progress: {
     en: '{{checkedCount}} of {{totalCount}} confirmed',
     ja: '{{totalCount}}項目中{{checkedCount}}項目を確認',

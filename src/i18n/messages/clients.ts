@@ -17,7 +17,7 @@ export const clientList = {
   },
   showAll: { en: 'Show all clients', ja: 'すべての顧客を表示' },
   noLicenseNumber: { en: 'No license number', ja: '許可番号なし' },
-  noDeadlines: { en: 'No deadlines', ja: '期限なし' },
+  noDeadlines: { en: 'No deadlines', ja: '管理中の期限なし' },
   chooseClient: { en: 'Choose a client', ja: '顧客を選択' },
   noClient: { en: 'No client', ja: '顧客の指定なし' },
   saveToClient: { en: 'Save to client', ja: '顧客に保存' },
@@ -42,11 +42,27 @@ export const clientEditor = {
     ja: '有効期間の初日を入力します。許可が複数ある場合は、最も早い日付を入力してください。',
   },
   renewalPreview: { en: 'Renewal · license expires {{date}}', ja: '更新 · 有効期間満了日 {{date}}' },
+  futureLicenseDate: {
+    en: 'This date is in the future. Check that it is the first day of the term, not its expiry.',
+    ja: '未来の日付です。満了日ではなく、有効期間の初日か確認してください。',
+  },
+  renewalMarkMoves: {
+    en: 'This counts as a correction, so the renewal filed {{date}} stays filed.',
+    ja: '日付の訂正として扱うため、{{date}}提出の更新は提出済みのままになります。',
+  },
+  anotherLicense: {
+    en: 'This is another license, still to be renewed',
+    ja: '訂正ではなく、更新がまだの別の許可である',
+  },
   fiscalDay: { en: 'Year-end day', ja: '決算の日' },
   chooseMonth: { en: 'Month', ja: '月を選択' },
   endOfMonth: { en: 'End of month', ja: '末日' },
   dayOfMonth: { en: '{{day}}', ja: '{{day}}日' },
   firstReport: { en: 'First report to track', ja: '管理を始める決算変更届' },
+  periodBeforeLicense: {
+    en: 'This year ended before the license date. A newly licensed client owes no report for it.',
+    ja: '許可年月日より前に終了した事業年度です。新規許可の場合は提出不要です。',
+  },
   skipReport: { en: 'Already filed, or not owed', ja: '提出済み・提出不要' },
   stillToFile: { en: 'Still to file', ja: '未提出の決算変更届' },
   stillToFileHint: {
@@ -58,7 +74,7 @@ export const clientEditor = {
   deleteTitle: { en: 'Delete this client?', ja: 'この顧客を削除しますか？' },
   deleteMessage: {
     en: '{{name}} will be deleted together with its records:\n\nChanges: {{changeCount}}\nChecklists: {{checklistCount}}\nSchedules: {{scheduleCount}}\nFilings: {{filingCount}}\n\nIts quotes and self-checks stay on the Calculate tab. This cannot be undone.',
-    ja: '{{name}}と、次の記録を削除します。\n\n変更：{{changeCount}}件\n書類リスト：{{checklistCount}}件\n日程：{{scheduleCount}}件\n提出履歴：{{filingCount}}件\n\n見積りと要件チェックは「計算」タブに残ります。この操作は元に戻せません。',
+    ja: '{{name}}と、次の記録を削除します。\n\n変更：{{changeCount}}件\n必要書類リスト：{{checklistCount}}件\n日程：{{scheduleCount}}件\n提出履歴：{{filingCount}}件\n\n見積りと要件チェックは「計算」タブに残ります。この操作は元に戻せません。',
   },
   deleted: { en: 'Client deleted', ja: '顧客を削除しました' },
 } as const;

@@ -86,6 +86,10 @@ export const validation = {
     en: 'The filed date must be after the fiscal year-end.',
     ja: '提出日は決算日より後の日付にしてください。',
   },
+  filedBeforeTermStart: {
+    en: 'A renewal cannot be filed before its license term has begun.',
+    ja: '有効期間が始まる前の日付では、更新を提出済みにできません。',
+  },
   processingDaysInvalid: {
     en: 'Enter a whole number from 1 to 365.',
     ja: '1〜365の整数で入力してください。',

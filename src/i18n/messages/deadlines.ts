@@ -65,6 +65,14 @@ export const filing = {
     ja: 'この事業年度はまだ終了していません。{{date}}から提出済みにできます。',
   },
   editTitle: { en: 'Edit filing', ja: '提出記録の編集' },
+  renewalEarly: {
+    en: 'This term runs until {{date}}. Check that this is the renewal you filed.',
+    ja: 'この許可の満了日は{{date}}で、まだ先です。提出した更新申請に間違いないか確認してください。',
+  },
+  renewalAfterExpiry: {
+    en: 'This is after the term ended on {{date}}. Enter the day it was really filed, or confirm the license’s status.',
+    ja: '満了日（{{date}}）より後の日付です。実際の提出日を入力するか、許可の状況を確認してください。',
+  },
   dateSaved: { en: 'Filed date saved', ja: '提出日を保存しました' },
   markUnfiled: { en: 'Mark as not filed', ja: '未提出に戻す' },
   unmarked: { en: 'Marked as not filed', ja: '未提出に戻しました' },
@@ -72,18 +80,18 @@ export const filing = {
 
 export const yearAhead = {
   title: { en: 'Year ahead', ja: '年間の見通し' },
-  total_one: { en: '{{count}} filing in the next 12 months', ja: '今後12か月の提出は{{count}}件' },
-  total_other: { en: '{{count}} filings in the next 12 months', ja: '今後12か月の提出は{{count}}件' },
+  total_one: { en: '{{count}} filing in the next 12 months', ja: '今後12か月の提出予定は{{count}}件' },
+  total_other: { en: '{{count}} filings in the next 12 months', ja: '今後12か月の提出予定は{{count}}件' },
   busiestMonth: { en: 'Busiest month: {{month}}', ja: '最も多い月：{{month}}' },
   barLabel_one: { en: '{{month}}: {{count}} filing', ja: '{{month}}：{{count}}件' },
   barLabel_other: { en: '{{month}}: {{count}} filings', ja: '{{month}}：{{count}}件' },
   earlier_one: {
     en: '{{count}} overdue filing from an earlier month is not in this chart.',
-    ja: 'このほかに、先月以前が期限の未提出が{{count}}件あります。',
+    ja: 'このほかに、先月までに期限を過ぎた申請・届出が{{count}}件あります。',
   },
   earlier_other: {
     en: '{{count}} overdue filings from earlier months are not in this chart.',
-    ja: 'このほかに、先月以前が期限の未提出が{{count}}件あります。',
+    ja: 'このほかに、先月までに期限を過ぎた申請・届出が{{count}}件あります。',
   },
   axisLabel: { en: '{{name}}', ja: '{{month}}' },
   emptyMonth: { en: 'Nothing is due this month.', ja: 'この月が期限の提出はありません。' },

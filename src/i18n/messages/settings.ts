@@ -23,7 +23,7 @@ export const settings = {
   storedData: { en: 'Stored data', ja: '保存データ' },
   clients: { en: 'Clients', ja: '顧客' },
   changes: { en: 'Changes', ja: '変更' },
-  checklists: { en: 'Checklists', ja: '書類リスト' },
+  checklists: { en: 'Checklists', ja: '必要書類' },
   schedules: { en: 'Schedules', ja: '日程' },
   quotes: { en: 'Quotes', ja: '見積り' },
   preferences: { en: 'Preferences', ja: '環境設定' },
@@ -56,7 +56,6 @@ export const appInfo = {
     en: 'The checklists and self-check items were compiled by a language model from the Construction Business Act, its Order and its Regulation. No scrivener has reviewed them. English labels are not official.',
     ja: '必要書類と要件チェックの項目は、建設業法・同施行令・同施行規則をもとに言語モデルが整理したもので、行政書士の確認は受けていません。英語の表記は公式の訳ではありません。',
   },
-  font: { en: 'Font', ja: 'フォント' },
   fontLicense: {
     en: 'Noto Sans JP is licensed under the SIL Open Font License, Version 1.1.',
     ja: 'Noto Sans JP は SIL Open Font License, Version 1.1 に基づいて使用しています。',
@@ -69,7 +68,7 @@ export const deleteAll = {
   title: { en: 'Delete all data?', ja: 'すべてのデータを削除しますか？' },
   message: {
     en: 'Every client, change, checklist, schedule, quote and self-check on this device is deleted. This cannot be undone.',
-    ja: 'この端末の顧客、変更、書類リスト、日程、見積り、要件チェックをすべて削除します。この操作は元に戻せません。',
+    ja: 'この端末の顧客、変更、必要書類リスト、日程、見積り、要件チェックをすべて削除します。この操作は元に戻せません。',
   },
   confirmation: { en: 'Type DELETE to confirm', ja: '確認のため DELETE と入力' },
   resetFeeDefaults: { en: 'Reset the fee defaults too', ja: '法定費用の既定額も標準額に戻す' },

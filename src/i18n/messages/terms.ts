@@ -45,6 +45,7 @@ export const field = {
   status: { en: 'Status', ja: '状況' },
   notes: { en: 'Notes', ja: 'メモ' },
   procedure: { en: 'Procedure', ja: '手続' },
+  amount: { en: 'Amount', ja: '金額' },
   filedOn: { en: 'Filed on', ja: '提出日' },
   unfiledPeriods: { en: 'Unfiled fiscal periods', ja: '未提出の決算期' },
   renewalFiledOn: { en: 'Renewal filed on', ja: '更新申請の提出日' },

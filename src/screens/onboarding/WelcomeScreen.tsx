@@ -37,7 +37,7 @@ export function WelcomeScreen(): ReactNode {
         <SubmitButton
           label={t('disclaimer.accept')}
           write={write}
-          onPress={() => write.submit(acceptDisclaimer)}
+          onPress={() => write.submitAction(acceptDisclaimer)}
         />
       }
     >

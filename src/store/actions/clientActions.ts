@@ -10,7 +10,11 @@ import type { ActionContext } from '../actionContext';
 
 export interface ClientActions {
   /** Updates the client `clientId`, or adds it if no client has that id. */
-  saveClient: (clientId: string, fields: ClientFields) => Promise<void>;
+  saveClient: (
+    clientId: string,
+    fields: ClientFields,
+    options?: { isAnotherLicense: boolean },
+  ) => Promise<void>;
   /** Adds the rows whose name and number match no stored client, so repeating it adds nothing. */
   importClients: (rows: readonly RowFields[], options: { areOverdueReportsFiled: boolean }) => Promise<void>;
   deleteClient: (clientId: string) => Promise<void>;
@@ -27,13 +31,14 @@ export function createClientActions({
   commitDeletion,
 }: ActionContext): ClientActions {
   return {
-    saveClient: (clientId, fields) =>
+    saveClient: (clientId, fields, options) =>
       commitRecords((records) => {
         const updatedAt = getTimestamp();
         if (findClientCase(records, clientId)) {
-          return updateClientCase(records, clientId, (clientCase) =>
-            replaceClient(clientCase, { ...clientCase.client, ...fields, updatedAt }),
-          );
+          return updateClientCase(records, clientId, (clientCase) => {
+            const client = { ...clientCase.client, ...fields, updatedAt };
+            return options?.isAnotherLicense ? { ...clientCase, client } : replaceClient(clientCase, client);
+          });
         }
         const newCase = createClientCase({ ...fields, id: clientId, createdAt: updatedAt, updatedAt });
         return { ...records, clientCases: [...records.clientCases, newCase] };

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { DeleteButton } from '../../../components/DeleteButton';
 import { DeletedRecordScreen } from '../../../components/DeletedRecordScreen';
@@ -20,7 +20,7 @@ import {
 } from '../../../domain/quoteDraft';
 import { useActions, useAppStore, useClientCase } from '../../../hooks/useAppStore';
 import { useForm } from '../../../hooks/useForm';
-import { useRecordId } from '../../../hooks/useRecordId';
+import { useServices } from '../../../hooks/useServices';
 import { useShare } from '../../../hooks/useShare';
 import { useWrite } from '../../../hooks/useWrite';
 import { NO_VALUE } from '../../../i18n/labels';
@@ -39,7 +39,8 @@ export function QuoteEditorScreen({ route }: RouteProps<'QuoteEditor'>): ReactNo
   const shareText = useShare();
   const write = useWrite();
 
-  const quoteId = useRecordId(route.params.quoteId);
+  const { createId } = useServices();
+  const [quoteId, setQuoteId] = useState(() => route.params.quoteId ?? createId());
   const storedQuote = useAppStore((state) => state.records.quotes.find(({ id }) => id === quoteId));
   const feeDefaults = useAppStore((state) => state.records.feeDefaults);
   const initialClient = useClientCase(route.params.clientId)?.client;
@@ -56,10 +57,13 @@ export function QuoteEditorScreen({ route }: RouteProps<'QuoteEditor'>): ReactNo
   const totals = getDraftTotals(draft);
 
   function saveDraft(onSaved?: () => void): void {
-    write.submit(
+    // A quote for another client is a new quote. The one that is stored for the first client remains.
+    const savedId = storedQuote?.clientId && storedQuote.clientId !== client?.id ? createId() : quoteId;
+    write.submitAction(
       // The draft's client may have been deleted from another tab.
-      () => saveQuote(quoteId, { ...buildQuoteFields(draft), clientId: client?.id ?? null }),
+      () => saveQuote(savedId, { ...buildQuoteFields(draft), clientId: client?.id ?? null }),
       () => {
+        setQuoteId(savedId);
         form.markSaved(draft);
         onSaved?.();
       },
@@ -67,11 +71,11 @@ export function QuoteEditorScreen({ route }: RouteProps<'QuoteEditor'>): ReactNo
   }
 
   function handleSave(): void {
-    if (form.validate()) saveDraft(() => showSnackbar(t('quote.saved')));
+    if (form.checkValidity()) saveDraft(() => showSnackbar(t('quote.saved')));
   }
 
   function handleShare(): void {
-    if (!form.validate()) return;
+    if (!form.checkValidity()) return;
     saveDraft();
     shareText(formatQuoteText(locale, buildQuoteFields(draft), client?.tradeName));
   }

@@ -30,7 +30,7 @@ export function SelfCheckFooter({
       <TwoColumns>
         <View className="grow justify-center gap-1 pr-2">
           <Text className="font-strong text-title">{t('selfCheck.progress', { ...progress })}</Text>
-          <ProgressBar fraction={progress.checkedCount / progress.totalCount} />
+          <ProgressBar value={progress.checkedCount} maximum={progress.totalCount} />
         </View>
         <Button
           label={t('clientList.saveToClient')}

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
+import { ClientField } from '../../../components/clients/ClientField';
 import { ClientPickerSheet } from '../../../components/clients/ClientPickerSheet';
 import { DeleteButton } from '../../../components/DeleteButton';
 import { DeletedRecordScreen } from '../../../components/DeletedRecordScreen';
@@ -9,18 +9,18 @@ import { LicenseTypeSegments } from '../../../components/fields/TermSegments';
 import { PageHeader } from '../../../components/layout/PageHeader';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { Card } from '../../../components/primitives/Card';
 import { GroupHeading } from '../../../components/primitives/Headings';
-import { Notice } from '../../../components/primitives/Notice';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { SELF_CHECK_CATALOG } from '../../../domain/catalog';
 import { toggleValue } from '../../../domain/collections';
 import {
   dependsOnLicenseType,
   getAreaProgress,
+  type Interview,
   listAnsweredAreas,
   listApplicableGroups,
   listInterviews,
-  type SelfCheckAnswers,
 } from '../../../domain/selfCheck';
 import { SELF_CHECK_AREAS } from '../../../domain/types';
 import { useActions, useAppStore, useClientCase } from '../../../hooks/useAppStore';
@@ -30,6 +30,7 @@ import { useRecordId } from '../../../hooks/useRecordId';
 import { useWrite } from '../../../hooks/useWrite';
 import { useLocale } from '../../../i18n/LocaleContext';
 import type { RouteProps } from '../../../navigation/routes';
+import { ReferenceBanner } from './ReferenceBanner';
 import { RequirementGroupCard } from './RequirementGroupCard';
 import { SelfCheckFooter } from './SelfCheckFooter';
 
@@ -42,16 +43,18 @@ export function SelfCheckScreen({ route }: RouteProps<'SelfCheck'>): ReactNode {
   const interviewId = useRecordId(route.params.interviewId);
   const results = useAppStore((state) => state.records.selfCheckResults);
   const storedInterview = listInterviews(results).find(({ id }) => id === interviewId);
-  const client = useClientCase(storedInterview?.clientId ?? route.params.clientId)?.client;
+  const initialClient = useClientCase(storedInterview?.clientId ?? route.params.clientId)?.client;
   const {
     draft: answers,
     updateDraft,
     isDirty,
     markSaved,
-  } = useForm<SelfCheckAnswers>(() => ({
-    licenseType: storedInterview?.licenseType ?? client?.licenseType ?? 'general',
+  } = useForm<Omit<Interview, 'id' | 'createdAt'>>(() => ({
+    clientId: initialClient?.id ?? null,
+    licenseType: storedInterview?.licenseType ?? initialClient?.licenseType ?? 'general',
     checkedIds: storedInterview?.checkedIds ?? [],
   }));
+  const client = useClientCase(answers.clientId)?.client;
   const [area, setArea] = useState(listAnsweredAreas(answers)[0] ?? 'manager');
   const isEmpty = answers.checkedIds.length === 0 && !storedInterview;
   const isDeleted = route.params.interviewId !== undefined && !storedInterview;
@@ -59,10 +62,11 @@ export function SelfCheckScreen({ route }: RouteProps<'SelfCheck'>): ReactNode {
   if (isDeleted) return <DeletedRecordScreen title={t('selfCheck.title')} />;
 
   function saveToClient(clientId: string | null): void {
-    write.submit(
+    updateDraft({ clientId });
+    write.submitAction(
       () => saveInterview({ ...answers, id: interviewId, clientId }),
       () => {
-        markSaved(answers);
+        markSaved({ ...answers, clientId });
         showSnackbar(t('selfCheck.saved'));
       },
     );
@@ -71,11 +75,7 @@ export function SelfCheckScreen({ route }: RouteProps<'SelfCheck'>): ReactNode {
   return (
     <Screen
       header={<PageHeader title={t('selfCheck.title')} />}
-      toolbar={
-        <View className="pb-1 pt-3">
-          <Notice tone="info" message={t('selfCheck.banner')} />
-        </View>
-      }
+      toolbar={<ReferenceBanner />}
       footer={
         <SelfCheckFooter
           progress={getAreaProgress(area, answers)}
@@ -109,6 +109,14 @@ export function SelfCheckScreen({ route }: RouteProps<'SelfCheck'>): ReactNode {
             onToggle={(itemId) => updateDraft({ checkedIds: toggleValue(answers.checkedIds, itemId) })}
           />
         ))}
+        {storedInterview && (
+          <Card>
+            <ClientField
+              client={client}
+              onChange={(selectedClient) => updateDraft({ clientId: selectedClient?.id ?? null })}
+            />
+          </Card>
+        )}
         {storedInterview && (
           <DeleteButton
             messageSection="selfCheck"

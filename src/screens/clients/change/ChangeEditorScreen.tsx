@@ -44,9 +44,9 @@ function ChangeEditor({
   const otherChanges = removeById(listChangesNewestFirst(clientCase), changeId);
 
   function handleSave(): void {
-    if (!form.validate()) return;
+    if (!form.checkValidity()) return;
     const { filedOn, ...fields } = resolveChangeDraft(form.draft, today);
-    write.submit(
+    write.submitAction(
       () => saveChange({ ...fields, id: changeId, clientId: clientCase.client.id }, filedOn),
       () => {
         showSnackbar(t('change.saved'));

@@ -14,7 +14,7 @@ import type { ChecklistKey } from '../../../store/actions/checklistActions';
 interface ChecklistItemRowProps extends ChecklistKey {
   item: ChecklistItem;
   isDisabled: boolean;
-  runWrite: WriteController['run'];
+  runWrite: WriteController['runAction'];
 }
 
 export function ChecklistItemRow({

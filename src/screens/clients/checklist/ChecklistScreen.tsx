@@ -75,7 +75,7 @@ export function ChecklistScreen({ route }: RouteProps<'Checklist'>): ReactNode {
               procedure={procedure}
               item={item}
               isDisabled={state.isStale}
-              runWrite={write.run}
+              runWrite={write.runAction}
             />
           ))}
         </RowsCard>

@@ -69,7 +69,7 @@ export function ChecklistSummaryCard({
           {formatProgress(progress)}
         </Text>
       </View>
-      <ProgressBar fraction={progress.checkedCount / progress.totalCount} />
+      <ProgressBar value={progress.checkedCount} maximum={progress.totalCount} />
       {state.isStale && (
         <>
           <Notice
@@ -84,11 +84,11 @@ export function ChecklistSummaryCard({
             <Button
               variant="secondary"
               label={t('checklist.keep')}
-              onPress={() => write.run(() => keepCheckedItems(checklistKey))}
+              onPress={() => write.runAction(() => keepCheckedItems(checklistKey))}
             />
             <Button
               label={t('checklist.clear')}
-              onPress={() => write.run(() => clearCheckedItems(checklistKey))}
+              onPress={() => write.runAction(() => clearCheckedItems(checklistKey))}
             />
           </TwoColumns>
         </>

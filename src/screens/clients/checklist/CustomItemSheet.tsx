@@ -28,8 +28,8 @@ export function CustomItemSheet({ checklistKey, onDismiss }: CustomItemSheetProp
   );
 
   function handleAdd(): void {
-    if (!form.validate()) return;
-    write.submit(
+    if (!form.checkValidity()) return;
+    write.submitAction(
       () =>
         saveCustomItem(checklistKey, { ...customItemSchema.parse(form.draft), id: itemId, checked: false }),
       () => {
@@ -56,7 +56,7 @@ export function CustomItemSheet({ checklistKey, onDismiss }: CustomItemSheetProp
         label={t('checklist.itemLabel')}
         autoFocus
         returnKeyType="done"
-        initialText=""
+        initialText={form.draft.label}
         error={form.errors.label}
         onChangeText={(label) => form.updateDraft({ label })}
         onSubmitEditing={handleAdd}

@@ -9,7 +9,7 @@ import { Card } from '../../../components/primitives/Card';
 import { SubmitButton } from '../../../components/SubmitButton';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { createClientDraft, NEW_CLIENT_DRAFT, validateClientDraft } from '../../../domain/clientDraft';
-import { buildClientFields } from '../../../domain/trackingPlan';
+import { buildClientFields } from '../../../domain/clientFields';
 import { useActions, useClientCase, useToday } from '../../../hooks/useAppStore';
 import { useForm } from '../../../hooks/useForm';
 import { useRecordId } from '../../../hooks/useRecordId';
@@ -28,15 +28,17 @@ export function ClientEditorScreen({ route }: RouteProps<'ClientEditor'>): React
   const { saveClient, deleteClient, showSnackbar } = useActions();
   const write = useWrite();
 
-  const { prefilledLicenseDate, returnsToCaller } = route.params;
+  const { prefilledLicenseDate, pickerRequest, focusesNotes } = route.params;
   const isNew = route.params.clientId === undefined;
-  const clientId = useRecordId(route.params.clientId);
+  const clientId = useRecordId(route.params.clientId ?? pickerRequest?.clientId);
   const storedCase = useClientCase(route.params.clientId);
   const form = useForm(() => {
-    const draft = storedCase ? createClientDraft(storedCase.client) : NEW_CLIENT_DRAFT;
+    const draft = storedCase
+      ? createClientDraft(storedCase.client)
+      : { ...NEW_CLIENT_DRAFT, tradeName: pickerRequest?.tradeName ?? '' };
     return { ...draft, licenseDate: prefilledLicenseDate ?? draft.licenseDate };
   }, validateClientDraft);
-  const { discardSheet, leaveScreen } = useDiscardGuard(form.isDirty);
+  const { discardSheet, leaveScreen } = useDiscardGuard(form.isDirty || prefilledLicenseDate !== undefined);
 
   function openProfile(): void {
     navigation.popTo('Tabs', {
@@ -46,12 +48,15 @@ export function ClientEditorScreen({ route }: RouteProps<'ClientEditor'>): React
   }
 
   function handleSave(): void {
-    if (!form.validate()) return;
-    write.submit(
-      () => saveClient(clientId, buildClientFields(form.draft, storedCase?.client, today)),
+    if (!form.checkValidity()) return;
+    write.submitAction(
+      () =>
+        saveClient(clientId, buildClientFields(form.draft, storedCase?.client, today), {
+          isAnotherLicense: form.draft.isAnotherLicense,
+        }),
       () => {
         showSnackbar(t('clientEditor.saved'));
-        leaveScreen(isNew && !returnsToCaller ? openProfile : undefined);
+        leaveScreen(isNew && !pickerRequest ? openProfile : undefined);
       },
     );
   }
@@ -74,6 +79,7 @@ export function ClientEditorScreen({ route }: RouteProps<'ClientEditor'>): React
           <TextField
             label={t('field.notes')}
             multiline
+            autoFocus={focusesNotes}
             initialText={form.draft.notes}
             error={form.errors.notes}
             onChangeText={(notes) => form.updateDraft({ notes })}

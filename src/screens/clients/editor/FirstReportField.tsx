@@ -4,10 +4,10 @@ import { DuePreview } from '../../../components/deadlines/DuePreview';
 import { Field } from '../../../components/fields/Field';
 import { SelectBox } from '../../../components/fields/SelectBox';
 import { Button } from '../../../components/primitives/Button';
-import { type CalendarDate, getYear } from '../../../domain/calendarDate';
+import type { CalendarDate } from '../../../domain/calendarDate';
 import { getFiscalReportDueDate } from '../../../domain/deadlineRules';
 import { findFiledMark } from '../../../domain/filing';
-import { getPeriodEnd, hasPeriodEnded } from '../../../domain/fiscalPeriods';
+import { getNextPeriodEnd, getPreviousPeriodEnd } from '../../../domain/fiscalPeriods';
 import { listFirstPeriodChoices, type TrackingPlan } from '../../../domain/trackingPlan';
 import type { ClientCase } from '../../../domain/types';
 import { useToday } from '../../../hooks/useAppStore';
@@ -16,12 +16,14 @@ import { useLocale } from '../../../i18n/LocaleContext';
 
 interface FirstReportFieldProps {
   plan: TrackingPlan;
+  licenseDate: CalendarDate;
   storedCase: ClientCase | undefined;
   onChange: (periodEnd: CalendarDate) => void;
 }
 
 export function FirstReportField({
   plan: { tracking, isReset },
+  licenseDate,
   storedCase,
   onChange,
 }: FirstReportFieldProps): ReactNode {
@@ -35,7 +37,10 @@ export function FirstReportField({
   const filedMark = storedCase && findFiledMark(storedCase, { kind: 'fiscal', periodKey: periodEnd });
   return (
     <>
-      <Field label={t('clientEditor.firstReport')}>
+      <Field
+        label={t('clientEditor.firstReport')}
+        hint={isReset && periodEnd < licenseDate ? t('clientEditor.periodBeforeLicense') : undefined}
+      >
         <SelectBox
           label={t('clientEditor.firstReport')}
           options={listFirstPeriodChoices(tracking, storedPeriodEnd, today)}
@@ -46,11 +51,11 @@ export function FirstReportField({
         />
       </Field>
       <DuePreview dueDate={getFiscalReportDueDate(periodEnd)} filedOn={filedMark?.filedOn} />
-      {!filedMark && hasPeriodEnded(periodEnd, today) && (
+      {!filedMark && periodEnd === getPreviousPeriodEnd(tracking, today) && (
         <Button
           variant="secondary"
           label={t('clientEditor.skipReport')}
-          onPress={() => onChange(getPeriodEnd(tracking, getYear(periodEnd) + 1))}
+          onPress={() => onChange(getNextPeriodEnd(tracking, today))}
         />
       )}
     </>

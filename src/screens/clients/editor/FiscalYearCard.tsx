@@ -58,6 +58,7 @@ export function FiscalYearCard({ form, storedCase }: FiscalYearCardProps): React
       {plan && draft.licenseDate !== null && (
         <FirstReportField
           plan={plan}
+          licenseDate={draft.licenseDate}
           storedCase={storedCase}
           onChange={(selectedFirstPeriodEnd) => updateDraft({ selectedFirstPeriodEnd })}
         />

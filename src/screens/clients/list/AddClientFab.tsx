@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { FAB } from 'react-native-paper';
 
 import { Icon } from '../../../components/primitives/Icon';
@@ -10,6 +11,9 @@ const DIAMETER = 60;
 export function AddClientFab(): ReactNode {
   const { t } = useLocale();
   const navigation = useAppNavigation();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  if (isKeyboardVisible) return null;
+
   return (
     <FAB
       accessibilityLabel={t('clientList.add')}

@@ -59,11 +59,7 @@ export function ClientListScreen(): ReactNode {
         filterKey={`${statusFilter}:${query}`}
         paddingBottom={FLOATING_BUTTON_CLEARANCE}
         ListEmptyComponent={
-          <EmptyState
-            icon="search-outline"
-            title={t('clientList.noMatchTitle')}
-            message={t('clientList.noMatchMessage')}
-          >
+          <EmptyState title={t('clientList.noMatchTitle')} message={t('clientList.noMatchMessage')}>
             <Button
               variant="secondary"
               label={t('clientList.showAll')}

@@ -33,7 +33,7 @@ function ProcedureRow({
     >
       <Text className="flex-1">{label}</Text>
       <View className="w-1/5">
-        <ProgressBar fraction={progress.checkedCount / progress.totalCount} />
+        <ProgressBar value={progress.checkedCount} maximum={progress.totalCount} />
       </View>
       <Text className="min-w-10 text-right text-secondary text-muted">{formatProgress(progress)}</Text>
       <Icon name="chevron-forward" size={18} />

@@ -36,7 +36,8 @@ function LicenseTermSummary({ term }: { term: LicenseTerm }): ReactNode {
         <Text className="shrink text-secondary text-muted">{formatTermStatus(locale, term, today)}</Text>
       </SplitRow>
       <ProgressBar
-        fraction={countDaysBetween(licenseDate, today) / countDaysBetween(licenseDate, expiryDate)}
+        value={countDaysBetween(licenseDate, today)}
+        maximum={countDaysBetween(licenseDate, expiryDate)}
       />
       <LabeledValue label={t('field.licenseDate')} value={formatEraDate(licenseDate)} />
       <LabeledValue label={t('clientProfile.expiryDate')} value={formatEraDate(expiryDate)} />

@@ -29,7 +29,7 @@ export function NotesSection({ client }: { client: Client }): ReactNode {
         variant="link"
         icon="create-outline"
         label={t('clientProfile.editNotes')}
-        onPress={() => navigation.navigate('ClientEditor', { clientId: client.id })}
+        onPress={() => navigation.navigate('ClientEditor', { clientId: client.id, focusesNotes: true })}
       />
     </SectionCard>
   );

@@ -2,18 +2,19 @@ import { type ReactNode, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { DaysLeftText } from '../../../components/deadlines/DaysLeftText';
-import { DeadlineSubjectText } from '../../../components/deadlines/DeadlineSubjectText';
+import { DeadlineDetails } from '../../../components/deadlines/DeadlineDetails';
 import { FilingSheet } from '../../../components/deadlines/FilingSheet';
 import { Button } from '../../../components/primitives/Button';
 import { RowsCard } from '../../../components/primitives/Card';
 import { Icon } from '../../../components/primitives/Icon';
 import { Notice } from '../../../components/primitives/Notice';
+import { SplitRow } from '../../../components/primitives/SplitRow';
 import { Text } from '../../../components/primitives/Text';
 import { type Deadline, getDeadlineKey, listOpenDeadlines } from '../../../domain/deadlines';
 import { getEarliestFilingDate } from '../../../domain/filing';
 import type { ClientCase } from '../../../domain/types';
 import { useToday } from '../../../hooks/useAppStore';
-import { formatClosedDayHint } from '../../../i18n/labels';
+import { formatSpokenDeadline } from '../../../i18n/labels';
 import { useLocale } from '../../../i18n/LocaleContext';
 import { useAppNavigation } from '../../../navigation/routes';
 
@@ -30,7 +31,7 @@ function OpenDeadlineRow({
   const today = useToday();
   const { clientCase, kind, periodKey, dueDate, daysLeft } = deadline;
   const clientId = clientCase.client.id;
-  const closedDayHint = formatClosedDayHint(locale, dueDate, today);
+  const kindLabel = t(`kind.${kind}`);
 
   function openCasework(): void {
     if (kind === 'change') navigation.navigate('ChangeEditor', { clientId, changeId: periodKey });
@@ -38,32 +39,39 @@ function OpenDeadlineRow({
   }
 
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-2 py-3">
+    <View className="pb-3 pt-2">
+      <SplitRow>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={openCasework}
+          className="min-h-11 shrink grow flex-row items-center gap-1 active:opacity-60"
+        >
+          <Text className="shrink font-strong text-subheading">{kindLabel}</Text>
+          <Icon name="chevron-forward" size={16} />
+        </Pressable>
+        {getEarliestFilingDate(deadline) <= today && (
+          <Button
+            variant="pill"
+            label={t('filing.markFiled')}
+            accessibilityLabel={t('filing.markFiledFor', { subject: kindLabel })}
+            onPress={onMarkFiled}
+          />
+        )}
+      </SplitRow>
       <Pressable
         role="button"
+        aria-label={formatSpokenDeadline(locale, deadline, today)}
         accessibilityHint={t(kind === 'change' ? 'change.editTitle' : 'checklist.open')}
         onPress={openCasework}
-        className="grow basis-1/2 active:opacity-60"
+        className="active:opacity-60"
       >
-        <View className="flex-row flex-wrap items-center gap-x-1">
-          <Text className="shrink font-strong text-subheading">{t(`kind.${kind}`)}</Text>
-          <Icon name="chevron-forward" size={16} />
-        </View>
         <View className="flex-row flex-wrap gap-x-2">
           <Text className="shrink text-secondary">{locale.formatWeekdayDate(dueDate)}</Text>
           <DaysLeftText daysLeft={daysLeft} />
         </View>
-        <DeadlineSubjectText deadline={deadline} />
-        {closedDayHint ? <Text className="text-caption text-muted">{closedDayHint}</Text> : null}
+        <DeadlineDetails deadline={deadline} />
       </Pressable>
-      {getEarliestFilingDate(deadline) <= today && (
-        <Button
-          variant="pill"
-          label={t('filing.markFiled')}
-          accessibilityLabel={t('filing.markFiledFor', { subject: t(`kind.${kind}`) })}
-          onPress={onMarkFiled}
-        />
-      )}
     </View>
   );
 }

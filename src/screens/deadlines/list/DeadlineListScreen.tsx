@@ -11,6 +11,7 @@ import { filterDeadlines, type KindFilter } from '../../../domain/deadlineSectio
 import { DEADLINE_KINDS } from '../../../domain/types';
 import { useActions, useAppStore, useClientCases, useToday } from '../../../hooks/useAppStore';
 import { useLocale } from '../../../i18n/LocaleContext';
+import { PAGE_COLUMN_STYLE } from '../../../theme/tokens';
 import { AttentionNotice } from './AttentionNotice';
 import { DeadlineList } from './DeadlineList';
 import { DeadlineListHeader } from './DeadlineListHeader';
@@ -45,7 +46,7 @@ export function DeadlineListScreen(): ReactNode {
     <Screen
       header={header}
       toolbar={
-        <View className="pb-0.5 pt-2">
+        <View className="pb-0.5 pt-2" style={PAGE_COLUMN_STYLE}>
           <FilterChips
             label={t('deadlineList.filter')}
             options={KIND_FILTERS}

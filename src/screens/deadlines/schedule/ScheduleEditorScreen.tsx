@@ -11,6 +11,7 @@ import { Text } from '../../../components/primitives/Text';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { findSchedule } from '../../../domain/records';
 import {
+  assignScheduleClient,
   buildScheduleFields,
   createScheduleDraft,
   restoreScheduleDraft,
@@ -47,7 +48,7 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>): R
   if (isDeleted) return <DeletedRecordScreen title={t('schedule.title')} />;
 
   function saveToClient({ id: clientId, tradeName }: Client): void {
-    write.submit(
+    write.submitAction(
       () => saveSchedule({ ...buildScheduleFields(form.draft, today), id: scheduleId, clientId }),
       () => {
         showSnackbar(t('schedule.saved', { name: tradeName }));
@@ -56,8 +57,16 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>): R
     );
   }
 
+  function handleClientSelect(selectedClient: Client): void {
+    const draft = assignScheduleClient(form.draft, selectedClient);
+    form.updateDraft(draft);
+    // Another authority moves the dates, which the user has to see before they are saved.
+    if (draft.authority === form.draft.authority) saveToClient(selectedClient);
+    else showSnackbar(t('schedule.authorityChanged', { authority: t(`authority.${draft.authority}`) }));
+  }
+
   function handleSave(): void {
-    if (!form.validate()) return;
+    if (!form.checkValidity()) return;
     if (client) saveToClient(client);
     else clientPicker.open();
   }
@@ -92,7 +101,9 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>): R
           />
         )}
       </ScrollBody>
-      {clientPicker.isOpen && <ClientPickerSheet onSelect={saveToClient} onDismiss={clientPicker.close} />}
+      {clientPicker.isOpen && (
+        <ClientPickerSheet onSelect={handleClientSelect} onDismiss={clientPicker.close} />
+      )}
       {discardSheet}
     </Screen>
   );

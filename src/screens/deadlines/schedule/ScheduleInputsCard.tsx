@@ -9,7 +9,7 @@ import { AuthoritySegments } from '../../../components/fields/TermSegments';
 import { Button } from '../../../components/primitives/Button';
 import { Card } from '../../../components/primitives/Card';
 import { TwoColumns } from '../../../components/primitives/TwoColumns';
-import type { ScheduleDraft } from '../../../domain/scheduleDraft';
+import { assignScheduleClient, type ScheduleDraft } from '../../../domain/scheduleDraft';
 import type { Client } from '../../../domain/types';
 import { useToday } from '../../../hooks/useAppStore';
 import type { Form } from '../../../hooks/useForm';
@@ -27,20 +27,18 @@ export function ScheduleInputsCard({
   const today = useToday();
   const { draft, errors, updateDraft } = form;
 
-  function handleClientChange(selectedClient: Client | undefined): void {
-    const prefilledAuthority = draft.isAuthorityEdited ? undefined : selectedClient?.authority;
-    updateDraft({ clientId: selectedClient?.id ?? null, authority: prefilledAuthority ?? draft.authority });
-  }
-
   function handleGenerate(): void {
-    if (!form.validate()) return;
+    if (!form.checkValidity()) return;
     Keyboard.dismiss();
     updateDraft({ isGenerated: true });
   }
 
   return (
     <Card>
-      <ClientField client={client} onChange={handleClientChange} />
+      <ClientField
+        client={client}
+        onChange={(selectedClient) => updateDraft(assignScheduleClient(draft, selectedClient))}
+      />
       <DateField
         label={t('schedule.baseDate')}
         value={draft.selectedBaseDate ?? today}

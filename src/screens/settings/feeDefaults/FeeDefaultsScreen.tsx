@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { z } from 'zod';
 
 import { InlineField } from '../../../components/fields/InlineField';
 import { YenBox } from '../../../components/fields/NumberBox';
@@ -12,9 +11,9 @@ import { CardTitle } from '../../../components/primitives/Headings';
 import { Text } from '../../../components/primitives/Text';
 import { SubmitButton } from '../../../components/SubmitButton';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
-import { FEE_KEYS, getDefaultFeeYen, getFeeKey, STATUTORY_FEES_YEN } from '../../../domain/feeDefaults';
-import { yenAmountSchema } from '../../../domain/numberInput';
-import { AUTHORITIES, type Authority, type FeeDefault, type FeeKey, PROCEDURES } from '../../../domain/types';
+import { getFeeKey, STATUTORY_FEES_YEN } from '../../../domain/feeDefaults';
+import { createFeeDraft, type FeeDraft, feeDraftSchema } from '../../../domain/feeDefaultsDraft';
+import { AUTHORITIES, type Authority, PROCEDURES } from '../../../domain/types';
 import { getFieldErrors } from '../../../domain/validation';
 import { useActions, useAppStore } from '../../../hooks/useAppStore';
 import { type Form, useForm } from '../../../hooks/useForm';
@@ -23,20 +22,7 @@ import { joinDetails } from '../../../i18n/labels';
 import { useLocale } from '../../../i18n/LocaleContext';
 import { formatYen } from '../../../i18n/numberFormats';
 
-const amountsSchema = z.record(z.enum(FEE_KEYS), yenAmountSchema);
-
-function createFeeDraft(feeDefaults: readonly FeeDefault[]): Record<FeeKey, string> {
-  const entries = FEE_KEYS.map((feeKey) => [feeKey, String(getDefaultFeeYen(feeDefaults, feeKey))]);
-  return Object.fromEntries(entries) as Record<FeeKey, string>;
-}
-
-function AuthorityFeesCard({
-  form,
-  authority,
-}: {
-  form: Form<Record<FeeKey, string>>;
-  authority: Authority;
-}): ReactNode {
+function AuthorityFeesCard({ form, authority }: { form: Form<FeeDraft>; authority: Authority }): ReactNode {
   const { t } = useLocale();
   return (
     <Card className="gap-2">
@@ -71,14 +57,14 @@ export function FeeDefaultsScreen(): ReactNode {
   const write = useWrite();
   const form = useForm(
     () => createFeeDraft(feeDefaults),
-    (draft) => getFieldErrors(amountsSchema.safeParse(draft).error),
+    (draft) => getFieldErrors(feeDraftSchema.safeParse(draft).error),
   );
   const { discardSheet, leaveScreen } = useDiscardGuard(form.isDirty);
 
   function handleSave(): void {
-    if (!form.validate()) return;
-    write.submit(
-      () => saveFeeDefaults(amountsSchema.parse(form.draft)),
+    if (!form.checkValidity()) return;
+    write.submitAction(
+      () => saveFeeDefaults(feeDraftSchema.parse(form.draft)),
       () => {
         showSnackbar(t('feeDefaults.saved'));
         leaveScreen();

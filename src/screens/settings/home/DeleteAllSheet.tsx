@@ -21,7 +21,7 @@ export function DeleteAllSheet({ onDismiss }: { onDismiss: () => void }): ReactN
   const [resetsFeeDefaults, setResetsFeeDefaults] = useState(false);
 
   function handleConfirm(): void {
-    write.submit(
+    write.submitAction(
       () => deleteAllData({ resetsFeeDefaults }),
       () => showSnackbar(t('deleteAll.deleted')),
     );
@@ -47,7 +47,7 @@ export function DeleteAllSheet({ onDismiss }: { onDismiss: () => void }): ReactN
         label={t('deleteAll.confirmation')}
         autoCapitalize="characters"
         autoCorrect={false}
-        initialText=""
+        initialText={confirmationText}
         onChangeText={setConfirmationText}
       />
       <CheckboxRow

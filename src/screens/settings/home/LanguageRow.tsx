@@ -38,7 +38,7 @@ export function LanguageRow(): ReactNode {
           options={LANGUAGE_SETTINGS}
           value={setting}
           getOptionLabel={(option) => t(`language.${option}`)}
-          onChange={(option) => write.run(() => saveLanguage(option))}
+          onChange={(option) => write.runAction(() => saveLanguage(option))}
           onDismiss={sheet.close}
         />
       )}
