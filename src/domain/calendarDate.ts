@@ -19,7 +19,7 @@ const MILLISECONDS_PER_DAY = 86_400_000;
 const ZERO_CHAR_CODE = '0'.charCodeAt(0);
 
 function padTwoDigits(value: number): string {
-  return value < 10 ? `0${value}` : String(value);
+  return String(value).padStart(2, '0');
 }
 
 function isLeapYear(year: number): boolean {
@@ -36,9 +36,19 @@ export function getDaysInMonth(year: number, month: number): number {
   return month === 2 && !isLeapYear(year) ? 28 : getMaxDaysInMonth(month);
 }
 
+/** Many clients share a date. Reusing its string avoids building and hashing it for each of them. */
+const internedDates = new Map<number, CalendarDate>();
+
 /** Builds a date, clamping `day` to the length of the month. */
 export function createClampedDate(year: number, month: number, day: number): CalendarDate {
-  return `${year}-${padTwoDigits(month)}-${padTwoDigits(Math.min(day, getDaysInMonth(year, month)))}`;
+  const clampedDay = Math.min(day, getDaysInMonth(year, month));
+  const key = year * 10_000 + month * 100 + clampedDay;
+  let date = internedDates.get(key);
+  if (date === undefined) {
+    date = `${year}-${padTwoDigits(month)}-${padTwoDigits(clampedDay)}`;
+    internedDates.set(key, date);
+  }
+  return date;
 }
 
 /** Reads two decimal digits without allocating a substring; every deadline calls this many times. */

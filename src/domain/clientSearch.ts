@@ -7,7 +7,8 @@ export type StatusFilter = ClientStatus | 'all';
 const LEADING_CORPORATE_FORM_PATTERN =
   /^(?:(?:株式|有限|合同|合資|合名)会社|(?:一般|公益)(?:社団|財団)法人|特定非営利活動法人|(?:事業協同|協同|協業|企業)組合|[(（][株有同資名合][)）]|[㈱㈲㈾㈴])/;
 
-const getSortKey = memoizeByIdentity((client: Client) =>
+/** Returns the normalized trade name without a leading corporate form such as 株式会社. */
+export const getSortKey = memoizeByIdentity((client: Client) =>
   normalizeSearchText(client.tradeName.replace(LEADING_CORPORATE_FORM_PATTERN, '')),
 );
 
@@ -21,13 +22,11 @@ export const getSearchKey = memoizeByIdentity(
     `${getNormalizedName(client)}\n${normalizeSearchText(client.licenseNumber ?? '')}`,
 );
 
-/** Orders by trade name, ignoring a leading corporate form such as 株式会社. */
-export function compareClientNames(left: ClientCase, right: ClientCase): number {
-  return compareStrings(getSortKey(left.client), getSortKey(right.client));
-}
-
 const sortClientCases = memoizeByIdentity((clientCases: readonly ClientCase[]) =>
-  [...clientCases].sort(compareClientNames),
+  clientCases
+    .map((clientCase) => ({ clientCase, sortKey: getSortKey(clientCase.client) }))
+    .sort((left, right) => compareStrings(left.sortKey, right.sortKey))
+    .map(({ clientCase }) => clientCase),
 );
 
 /** Lists the cases whose name or license number contains `query`, sorted by name. */

@@ -30,7 +30,7 @@ export function compareStrings(left: string, right: string): number {
 }
 
 /** Caches `compute` by the identity of its immutable argument, for as long as that object is reachable. */
-export function memoizeByIdentity<Input extends object, Output extends object | string>(
+export function memoizeByIdentity<Input extends object, Output extends object | string | null>(
   compute: (input: Input) => Output,
 ): (input: Input) => Output {
   const cache = new WeakMap<Input, Output>();

@@ -1,6 +1,7 @@
 import { type CalendarDate, countDaysBetween } from './calendarDate';
 import { listUnfiledChanges } from './changes';
-import { compareClientNames } from './clientSearch';
+import { getSortKey } from './clientSearch';
+import { compareStrings } from './collections';
 import {
   type DeadlineState,
   getChangeNoticeDueDate,
@@ -20,6 +21,7 @@ export interface Deadline extends FilingTarget {
   state: DeadlineState;
   /** For a fiscal report, the number of later periods that have ended and are unfiled too. */
   laterUnfiledCount: number;
+  clientSortKey: string;
 }
 
 const KIND_SORT_ORDER: Record<DeadlineKind, number> = { renewal: 0, change: 1, fiscal: 2 };
@@ -29,6 +31,7 @@ function createDeadline(
   { kind, periodKey }: FilingTarget,
   dueDate: CalendarDate,
   today: CalendarDate,
+  laterUnfiledCount = 0,
 ): Deadline {
   const daysLeft = countDaysBetween(today, dueDate);
   return {
@@ -38,7 +41,8 @@ function createDeadline(
     dueDate,
     daysLeft,
     state: getDeadlineState(daysLeft),
-    laterUnfiledCount: 0,
+    laterUnfiledCount,
+    clientSortKey: getSortKey(clientCase.client),
   };
 }
 
@@ -46,12 +50,14 @@ function createFiscalDeadline(
   clientCase: ClientCase,
   periodEnd: CalendarDate,
   today: CalendarDate,
+  laterUnfiledCount = 0,
 ): Deadline {
   return createDeadline(
     clientCase,
     { kind: 'fiscal', periodKey: periodEnd },
     getFiscalReportDueDate(periodEnd),
     today,
+    laterUnfiledCount,
   );
 }
 
@@ -80,7 +86,7 @@ export function compareDeadlines(left: Deadline, right: Deadline): number {
   return (
     left.daysLeft - right.daysLeft ||
     KIND_SORT_ORDER[left.kind] - KIND_SORT_ORDER[right.kind] ||
-    compareClientNames(left.clientCase, right.clientCase)
+    compareStrings(left.clientSortKey, right.clientSortKey)
   );
 }
 
@@ -92,7 +98,7 @@ function deriveOpenDeadlines(clientCase: ClientCase, today: CalendarDate): Deadl
     const laterUnfiledCount = periodEnds
       .slice(1)
       .filter((periodEnd) => hasPeriodEnded(periodEnd, today)).length;
-    deadlines.push({ ...createFiscalDeadline(clientCase, oldestPeriodEnd, today), laterUnfiledCount });
+    deadlines.push(createFiscalDeadline(clientCase, oldestPeriodEnd, today, laterUnfiledCount));
   }
   return deadlines;
 }
@@ -110,9 +116,9 @@ function getCachedOpenDeadlines(clientCase: ClientCase, today: CalendarDate): De
 
 /** Lists each client's open renewal, unfiled changes and oldest unfiled fiscal report, soonest first. */
 export function listOpenDeadlines(clientCases: readonly ClientCase[], today: CalendarDate): Deadline[] {
-  return clientCases
-    .flatMap((clientCase) => getCachedOpenDeadlines(clientCase, today))
-    .sort(compareDeadlines);
+  const deadlines: Deadline[] = [];
+  for (const clientCase of clientCases) deadlines.push(...getCachedOpenDeadlines(clientCase, today));
+  return deadlines.sort(compareDeadlines);
 }
 
 /** Lists everything unfiled that is due by `lastDate`, with one entry per fiscal period, soonest first. */

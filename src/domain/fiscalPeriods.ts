@@ -73,8 +73,9 @@ export function listUnfiledPeriodEnds(
   date: CalendarDate,
 ): CalendarDate[] {
   if (client.licenseDate === null) return [];
-  const filedPeriodEnds = filedMarks
-    .filter(({ kind }) => kind === 'fiscal')
-    .map(({ periodKey }) => periodKey);
-  return listTrackedPeriodEnds(client, date, new Set(filedPeriodEnds));
+  const filedPeriodEnds = new Set<CalendarDate>();
+  for (const { kind, periodKey } of filedMarks) {
+    if (kind === 'fiscal') filedPeriodEnds.add(periodKey);
+  }
+  return listTrackedPeriodEnds(client, date, filedPeriodEnds);
 }

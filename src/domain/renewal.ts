@@ -1,4 +1,5 @@
 import { addMonths, type CalendarDate } from './calendarDate';
+import { memoizeByIdentity } from './collections';
 import { getExpiryDate, getRenewalDueDate } from './deadlineRules';
 import { findFiledMark } from './filing';
 import type { Client, ClientCase, FilingTarget } from './types';
@@ -13,13 +14,13 @@ export interface LicenseTerm {
 /** Why a client's next renewal is missing from the dashboard. */
 export type AttentionReason = 'licenseDateOutdated' | 'licenseDateMissing';
 
-export function getLicenseTerm(clientCase: ClientCase): LicenseTerm | null {
+export const getLicenseTerm = memoizeByIdentity((clientCase: ClientCase): LicenseTerm | null => {
   const { licenseDate } = clientCase.client;
   if (licenseDate === null) return null;
   const expiryDate = getExpiryDate(licenseDate);
   const mark = findFiledMark(clientCase, { kind: 'renewal', periodKey: expiryDate });
   return { licenseDate, expiryDate, renewalFiledOn: mark?.filedOn ?? null };
-}
+});
 
 /** Reports whether `target` is the renewal of a license whose expiry date has passed. */
 export function hasTermEnded({ kind, periodKey }: FilingTarget, today: CalendarDate): boolean {

@@ -111,8 +111,11 @@ export const importRefusal = {
     en: 'No header row was found. Copy it too, with column names such as “Trade name” and “Fiscal year-end”.',
     ja: '見出しの行が見つかりません。「商号」「決算日」などの列名がある行も一緒にコピーしてください。',
   },
-  secondHeader: { en: 'Row {{rowNumber}} starts a second table with other columns. Paste one table at a time.', ja: '{{rowNumber}}行目から、列の異なる別の表が始まっています。表を1つずつ貼り付けてください。' },
-noRows: { en: 'There are no clients below the header row.', ja: '見出しの下に顧客の行がありません。' },
+  secondHeader: {
+    en: 'Row {{rowNumber}} starts a second table with other columns. Paste one table at a time.',
+    ja: '{{rowNumber}}行目から、列の異なる別の表が始まっています。表を1つずつ貼り付けてください。',
+  },
+  noRows: { en: 'There are no clients below the header row.', ja: '見出しの下に顧客の行がありません。' },
   unbalancedQuote: {
     en: 'Row {{rowNumber}} has a cell that starts with a quotation mark (") and does not end with one. Remove the mark and paste again.',
     ja: '{{rowNumber}}行目に、引用符（"）で始まり引用符で終わらないセルがあります。引用符を取り除いて貼り付け直してください。',

@@ -10,6 +10,7 @@ import { EmptyState } from '../../../components/primitives/EmptyState';
 import { searchClientCases, type StatusFilter } from '../../../domain/clientSearch';
 import { CLIENT_STATUSES } from '../../../domain/types';
 import { useActions, useAppStore, useClientCases } from '../../../hooks/useAppStore';
+import { useDeferredWhileBlurred } from '../../../hooks/useDeferredWhileBlurred';
 import { useLocale } from '../../../i18n/LocaleContext';
 import { AddClientFab } from './AddClientFab';
 import { ClientSummaryRow } from './ClientSummaryRow';
@@ -24,7 +25,7 @@ const STATUS_FILTERS: readonly StatusFilter[] = ['all', ...CLIENT_STATUSES];
 export function ClientListScreen(): ReactNode {
   const { t } = useLocale();
   const { setUiState } = useActions();
-  const clientCases = useClientCases();
+  const clientCases = useDeferredWhileBlurred(useClientCases());
   const query = useAppStore((state) => state.clientQuery);
   const statusFilter = useAppStore((state) => state.statusFilter);
   if (clientCases.length === 0) return <NoClientsScreen />;

@@ -5,6 +5,7 @@ import { HeaderTextButton, PageHeader } from '../../../components/layout/PageHea
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { useClientCase } from '../../../hooks/useAppStore';
+import { useDeferredWhileBlurred } from '../../../hooks/useDeferredWhileBlurred';
 import { useLocale } from '../../../i18n/LocaleContext';
 import { type RouteProps, useAppNavigation } from '../../../navigation/routes';
 import { ChangesSection } from './ChangesSection';
@@ -21,7 +22,7 @@ export function ClientProfileScreen({ route }: RouteProps<'ClientProfile'>): Rea
   const { t } = useLocale();
   const navigation = useAppNavigation();
   const { clientId } = route.params;
-  const clientCase = useClientCase(clientId);
+  const clientCase = useDeferredWhileBlurred(useClientCase(clientId));
   if (!clientCase) return <DeletedRecordScreen title={t('field.client')} />;
 
   return (

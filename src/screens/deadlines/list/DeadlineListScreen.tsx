@@ -10,6 +10,7 @@ import { listOpenDeadlines } from '../../../domain/deadlines';
 import { filterDeadlines, type KindFilter } from '../../../domain/deadlineSections';
 import { DEADLINE_KINDS } from '../../../domain/types';
 import { useActions, useAppStore, useClientCases, useToday } from '../../../hooks/useAppStore';
+import { useDeferredWhileBlurred } from '../../../hooks/useDeferredWhileBlurred';
 import { useLocale } from '../../../i18n/LocaleContext';
 import { PAGE_COLUMN_STYLE } from '../../../theme/tokens';
 import { AttentionNotice } from './AttentionNotice';
@@ -22,7 +23,8 @@ export function DeadlineListScreen(): ReactNode {
   const { t } = useLocale();
   const { setUiState } = useActions();
   const kindFilter = useAppStore((state) => state.kindFilter);
-  const deadlines = listOpenDeadlines(useClientCases(), useToday());
+  const clientCases = useDeferredWhileBlurred(useClientCases());
+  const deadlines = listOpenDeadlines(clientCases, useToday());
   const header = <DeadlineListHeader deadlines={deadlines} />;
 
   if (deadlines.length === 0) {

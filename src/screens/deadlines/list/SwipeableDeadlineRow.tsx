@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -40,10 +40,16 @@ export function SwipeableDeadlineRow({
   const swipeableRef = useRef<SwipeableMethods>(null);
   // Releasing a pointer drag also fires onPress on the row under it.
   const isSwipingRef = useRef(false);
+  // Swipeable rebuilds its gestures when a callback changes, so the callbacks must not capture the deadline.
+  const deadlineRef = useRef(deadline);
   const exitStyle = useAnimatedStyle(() => ({
     opacity: isExiting ? withTiming(0, EXIT_TIMING) : 1,
     transform: [{ translateX: isExiting ? withTiming(EXIT_TRANSLATION, EXIT_TIMING) : 0 }],
   }));
+
+  useEffect(() => {
+    deadlineRef.current = deadline;
+  }, [deadline]);
 
   function handleSwipeStart(): void {
     isSwipingRef.current = true;
@@ -55,7 +61,7 @@ export function SwipeableDeadlineRow({
 
   function handleSwipeOpen(): void {
     swipeableRef.current?.close();
-    onMarkFiled(deadline);
+    onMarkFiled(deadlineRef.current);
   }
 
   function handlePress(): void {

@@ -27,13 +27,15 @@ export function useFilingFlow(): FilingFlow {
     return () => clearTimeout(timeoutId);
   }, [isFiled]);
 
+  function openSheet(selectedDeadline: Deadline): void {
+    setDeadline(selectedDeadline);
+    setIsSheetOpen(true);
+  }
+
   return {
     sheetDeadline: isSheetOpen ? deadline : null,
     exitingDeadline: isFiled ? deadline : null,
-    openSheet: (selectedDeadline) => {
-      setDeadline(selectedDeadline);
-      setIsSheetOpen(true);
-    },
+    openSheet,
     closeSheet: () => setIsSheetOpen(false),
   };
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { AddClientButton } from '../../../components/clients/AddClientButton';
@@ -23,7 +23,8 @@ export function YearAheadScreen(): ReactNode {
   const { t, formatCalendarMonth } = useLocale();
   const navigation = useAppNavigation();
   const clientCases = useClientCases();
-  const yearAhead = getYearAhead(clientCases, useToday());
+  const today = useToday();
+  const yearAhead = useMemo(() => getYearAhead(clientCases, today), [clientCases, today]);
   const [selectedMonthStart, setSelectedMonthStart] = useState<CalendarDate>();
   const { months, busiestMonth, totalCount, earlierCount } = yearAhead;
   const selectedMonth = months.find(({ monthStart }) => monthStart === selectedMonthStart) ?? busiestMonth;

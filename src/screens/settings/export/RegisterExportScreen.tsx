@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { AddClientButton } from '../../../components/clients/AddClientButton';
 import { ExplanationCard } from '../../../components/ExplanationCard';
@@ -26,7 +26,9 @@ export function RegisterExportScreen(): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const shareText = useShare();
-  const parts = formatRegisterParts(locale, useClientCases(), useToday());
+  const clientCases = useClientCases();
+  const today = useToday();
+  const parts = useMemo(() => formatRegisterParts(locale, clientCases, today), [locale, clientCases, today]);
   const onlyPart = parts.length === 1 ? parts[0] : undefined;
 
   return (
