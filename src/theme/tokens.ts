@@ -87,5 +87,8 @@ export const PAGE_COLUMN_STYLE = {
   paddingHorizontal: 16,
 } as const;
 
+/** The largest text size that the layouts hold. iOS offers sizes up to about 350%. */
+export const MAX_FONT_SCALE = 2;
+
 /** Caps text scaling in bars that do not scroll, so that large text leaves room for the content. */
 export const BAR_MAX_FONT_SCALE = 1.25;

@@ -11,7 +11,7 @@ async function openRenewalChecklist(checklist?) {
   const checklists = checklist ? [{ procedure: 'renewal', periodKey: '2029-06-09', ...checklist }] : [];
   const app = await renderApp({ clientCases: [buildCase({ licenseDate: '2024-06-10', checklists })] });
   await tapButton(/Renewal, Due/);
-  await tapButton('License expires Jun 9, 2029');
+  await tapButton(/^Renewal, Due/);
   return app;
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { mergeClassNames } from '../../theme/mergeClassNames';
-import { FONT_SIZES } from '../../theme/tokens';
+import { FONT_SIZES, MAX_FONT_SCALE } from '../../theme/tokens';
 import { useThemeColors } from '../../theme/useThemeColors';
 import { FONT_PADDING_STYLE } from '../primitives/Text';
 
@@ -15,6 +15,7 @@ export function BareInput({ className, ...props }: TextInputProps & { ref?: Ref<
   return (
     <TextInput
       {...props}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.muted}
       cursorColor={colors.primary}
       className={mergeClassNames('min-w-0 font-regular text-text', className)}

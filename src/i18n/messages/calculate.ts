@@ -1,6 +1,6 @@
 export const calculate = {
   subtitle: { en: 'Tools for client interviews', ja: '面談で使えるツール' },
-  selfCheckSummary: { en: 'Go through the four license requirements', ja: '許可の4つの要件を順に確認' },
+  selfCheckSummary: { en: 'Check the four license criteria', ja: '許可の4つの要件を順に確認' },
   quoteSummary: {
     en: 'Add up statutory and office fees, then share',
     ja: '法定費用と報酬額を合計して共有',

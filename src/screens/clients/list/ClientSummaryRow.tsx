@@ -74,10 +74,10 @@ export function ClientSummaryRow({ clientCase }: { clientCase: ClientCase }): Re
       className="active:opacity-70"
     >
       <Card className="gap-1 pb-2.5 pt-3">
-        <View className="flex-row items-start gap-2">
-          <Text className="flex-1 font-strong text-subheading text-title">{client.tradeName}</Text>
+        <SplitRow>
+          <Text className="shrink font-strong text-subheading text-title">{client.tradeName}</Text>
           <StatusBadge status={client.status} />
-        </View>
+        </SplitRow>
         <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
           <LicenseBadges client={client} />
           <Text className="shrink text-caption text-muted">

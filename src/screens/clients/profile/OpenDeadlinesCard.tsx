@@ -42,8 +42,9 @@ function OpenDeadlineRow({
     <View className="pb-3 pt-2">
       <SplitRow>
         <Pressable
-          aria-hidden
-          tabIndex={-1}
+          role="button"
+          aria-label={formatSpokenDeadline(locale, deadline, today)}
+          accessibilityHint={t(kind === 'change' ? 'change.editTitle' : 'checklist.open')}
           onPress={openCasework}
           className="min-h-11 shrink grow flex-row items-center gap-1 active:opacity-60"
         >
@@ -59,13 +60,7 @@ function OpenDeadlineRow({
           />
         )}
       </SplitRow>
-      <Pressable
-        role="button"
-        aria-label={formatSpokenDeadline(locale, deadline, today)}
-        accessibilityHint={t(kind === 'change' ? 'change.editTitle' : 'checklist.open')}
-        onPress={openCasework}
-        className="active:opacity-60"
-      >
+      <Pressable aria-hidden tabIndex={-1} onPress={openCasework} className="active:opacity-60">
         <View className="flex-row flex-wrap gap-x-2">
           <Text className="shrink text-secondary">{locale.formatWeekdayDate(dueDate)}</Text>
           <DaysLeftText daysLeft={daysLeft} />
