@@ -8,9 +8,10 @@ import {
   hasPeriodEnded,
   isPeriodTracked,
   listTrackedPeriodEnds,
+  listUnfiledPeriodEnds,
   type PeriodTracking,
 } from './fiscalPeriods';
-import type { Client, FiscalYearEnd } from './types';
+import type { Client, ClientCase, FiscalYearEnd } from './types';
 
 /** The fiscal periods that saving a client draft would track. */
 export interface TrackingPlan {
@@ -81,4 +82,14 @@ export function listFirstPeriodChoices(
   return listIntegers(firstYear, lastYear)
     .map((year) => getPeriodEnd(yearEnd, year))
     .reverse();
+}
+
+/** Counts the unfiled periods of `storedCase` that `tracking` leaves out. */
+export function countDroppedPeriods(
+  storedCase: ClientCase,
+  tracking: PeriodTracking,
+  today: CalendarDate,
+): number {
+  return listUnfiledPeriodEnds(storedCase, today).filter((periodEnd) => !isPeriodTracked(tracking, periodEnd))
+    .length;
 }

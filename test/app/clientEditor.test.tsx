@@ -153,6 +153,16 @@ describe('editing a client', () => {
     expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
   });
 
+  it('counts the unfiled reports that a later first report would drop', async () => {
+    await renderApp({ clientCases: [overdueReportCase] });
+    await openClientEditor();
+
+    await tapButton('First report to track');
+    await selectOption('Year ending Mar 31, 2027');
+
+    expect(screen.getByText('2 unfiled reports leave the dashboard when you save.')).toBeOnTheScreen();
+  });
+
   it('counts what is deleted with the client', async () => {
     await renderApp({ clientCases: [buildCase({ changes: [{}, {}], schedules: [{}] })] });
     await openClientEditor();

@@ -59,6 +59,16 @@ describe('self-check', () => {
     expect(getButton(/Financial basis 1\/3/)).toBeOnTheScreen();
   });
 
+  it('reopens a saved self-check on its answered area', async () => {
+    await renderApp({ selfCheckResults: buildSelfCheckResults({ checkedIds: ['generalNetAssets'] }) });
+    await openTab('Calculate');
+    await selectOption('Self-checks (1)');
+
+    await tapButton('No client');
+
+    expect(getCheckbox('Net assets of ¥5M or more')).toBeChecked();
+  });
+
   it('deletes a saved self-check', async () => {
     await renderApp({ selfCheckResults: buildSelfCheckResults() });
     await openTab('Calculate');

@@ -75,7 +75,7 @@ export function DeadlineRow({ deadline, onPress, onMarkFiled }: DeadlineRowProps
           {' '}
           <DeadlineDetails deadline={deadline} />
           {progress && (
-            <View className="flex-row items-center gap-1 self-end">
+            <View className="ml-auto flex-row items-center gap-1 self-end">
               <Icon name="document-text-outline" size={14} />
               <Text className="text-caption text-muted">{formatProgress(progress)}</Text>
             </View>

@@ -17,7 +17,7 @@ export function InlineField({ label, detail, error, children }: InlineFieldProps
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1">
-        <View className="max-w-full grow">
+        <View className="grow basis-28">
           <Text className="font-strong">{label}</Text>
           {detail ? <Text className="text-caption text-muted">{detail}</Text> : null}
         </View>

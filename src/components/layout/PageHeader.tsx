@@ -20,7 +20,7 @@ export function PageHeader({ title, leadingButton = 'back', children }: PageHead
   const navigation = useNavigation();
   return (
     <View className="-mx-3 min-h-14 flex-row items-center">
-      <View className="min-w-14">
+      <View className="min-w-[52px]">
         <IconButton
           icon={leadingButton === 'close' ? 'close' : 'chevron-back'}
           label={t(`common.${leadingButton}`)}
@@ -36,7 +36,7 @@ export function PageHeader({ title, leadingButton = 'back', children }: PageHead
       >
         {title}
       </Text>
-      <View className="min-w-14 items-end">{children}</View>
+      <View className="min-w-[52px] items-end">{children}</View>
     </View>
   );
 }

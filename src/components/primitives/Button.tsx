@@ -52,7 +52,7 @@ export function Button({
       disabled={isDisabled}
       onPress={onPress}
       className={mergeClassNames(
-        'min-h-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-xl px-3 py-2 active:opacity-70',
+        'min-h-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-xl p-2 active:opacity-70',
         container,
         isDisabled && 'opacity-40',
         className,

@@ -31,8 +31,8 @@ export const clientEditor = {
     ja: '同じ名称の顧客が登録されています。このまま保存することもできます。',
   },
   licenseNumberExample: {
-    en: 'e.g. 東京都知事許可（般-5）第12345号',
-    ja: '例：東京都知事許可（般-5）第12345号',
+    en: 'e.g. 般-5 第12345号',
+    ja: '例：般-5 第12345号',
   },
   chooseTrades: { en: 'Choose trades', ja: '業種を選択' },
   selectedTrades: { en: '{{count}} of 29 selected', ja: '29業種中{{count}}業種を選択' },
@@ -52,7 +52,7 @@ export const clientEditor = {
   },
   anotherLicense: {
     en: 'This is another license, still to be renewed',
-    ja: '訂正ではなく、更新がまだの別の許可である',
+    ja: '更新がまだの別の許可として扱う',
   },
   fiscalDay: { en: 'Year-end day', ja: '決算の日' },
   chooseMonth: { en: 'Month', ja: '月を選択' },
@@ -62,6 +62,14 @@ export const clientEditor = {
   periodBeforeLicense: {
     en: 'This year ended before the license date. A newly licensed client owes no report for it.',
     ja: '許可年月日より前に終了した事業年度です。新規許可の場合は提出不要です。',
+  },
+  droppedReports_one: {
+    en: '{{count}} unfiled report leaves the dashboard when you save.',
+    ja: '保存すると、未提出の決算変更届{{count}}件が期限一覧から外れます。',
+  },
+  droppedReports_other: {
+    en: '{{count}} unfiled reports leave the dashboard when you save.',
+    ja: '保存すると、未提出の決算変更届{{count}}件が期限一覧から外れます。',
   },
   skipReport: { en: 'Already filed, or not owed', ja: '提出済み・提出不要' },
   stillToFile: { en: 'Still to file', ja: '未提出の決算変更届' },
@@ -94,7 +102,7 @@ export const clientProfile = {
   enterNewLicenseDate: { en: 'Enter the new license date', ja: '新しい許可年月日を入力' },
   noLicenseDate: {
     en: 'No license date: deadlines are not tracked',
-    ja: '許可年月日が未入力のため、期限を管理していません',
+    ja: '許可年月日が未入力のため、期限は未管理です',
   },
   enterLicenseDate: { en: 'Enter the license date', ja: '許可年月日を入力' },
   prospectHint: {

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Button } from '../../components/primitives/Button';
 import { EmptyState } from '../../components/primitives/EmptyState';
+import { Text } from '../../components/primitives/Text';
 import { useServices } from '../../hooks/useServices';
 import { LOCALES } from '../../i18n/locale';
 
@@ -19,7 +20,11 @@ export function FailureScreen({ reason, onRetry }: FailureScreenProps): ReactNod
   const insets = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-background" style={{ paddingBottom: insets.bottom }}>
-      <View className="bg-header" style={{ height: insets.top }} />
+      <View className="bg-header" style={{ paddingTop: insets.top }}>
+        <Text className="py-3.5 text-center font-strong text-heading text-onSolid">
+          {t('common.appName')}
+        </Text>
+      </View>
       <ScrollBody>
         <EmptyState
           icon={reason === 'newerSchema' ? 'arrow-up-circle-outline' : 'alert-circle-outline'}

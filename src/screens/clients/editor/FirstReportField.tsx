@@ -4,11 +4,12 @@ import { DuePreview } from '../../../components/deadlines/DuePreview';
 import { Field } from '../../../components/fields/Field';
 import { SelectBox } from '../../../components/fields/SelectBox';
 import { Button } from '../../../components/primitives/Button';
+import { Notice } from '../../../components/primitives/Notice';
 import type { CalendarDate } from '../../../domain/calendarDate';
 import { getFiscalReportDueDate } from '../../../domain/deadlineRules';
 import { findFiledMark } from '../../../domain/filing';
 import { getNextPeriodEnd, getPreviousPeriodEnd } from '../../../domain/fiscalPeriods';
-import { listFirstPeriodChoices, type TrackingPlan } from '../../../domain/trackingPlan';
+import { countDroppedPeriods, listFirstPeriodChoices, type TrackingPlan } from '../../../domain/trackingPlan';
 import type { ClientCase } from '../../../domain/types';
 import { useToday } from '../../../hooks/useAppStore';
 import { formatDueDate, formatFiscalPeriod } from '../../../i18n/labels';
@@ -35,6 +36,7 @@ export function FirstReportField({
 
   const storedPeriodEnd = isReset ? null : (storedCase?.client.firstTrackedPeriodEnd ?? null);
   const filedMark = storedCase && findFiledMark(storedCase, { kind: 'fiscal', periodKey: periodEnd });
+  const droppedCount = storedCase && !isReset ? countDroppedPeriods(storedCase, tracking, today) : 0;
   return (
     <>
       <Field
@@ -57,6 +59,9 @@ export function FirstReportField({
           label={t('clientEditor.skipReport')}
           onPress={() => onChange(getNextPeriodEnd(tracking, today))}
         />
+      )}
+      {droppedCount > 0 && (
+        <Notice tone="warning" message={t('clientEditor.droppedReports', { count: droppedCount })} />
       )}
     </>
   );

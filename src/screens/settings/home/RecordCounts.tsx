@@ -22,7 +22,7 @@ export function RecordCounts(): ReactNode {
     { label: t('settings.quotes'), count: quotes.length },
   ];
   return (
-    <View className="flex-row flex-wrap gap-x-1.5 gap-y-2 py-3">
+    <View className="flex-row flex-wrap gap-x-1 gap-y-2 py-3">
       {counts.map(({ label, count }) => (
         <View key={label} accessible aria-label={`${label}: ${count}`} className="grow items-center">
           <Text className="font-strong text-heading text-title">{formatInteger(count)}</Text>
