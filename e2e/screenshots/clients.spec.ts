@@ -63,7 +63,8 @@ defineScenario('edit', async (app, capture) => {
   await capture('filing');
   await app.tapButton('common.cancel');
   await app.tapButton('common.edit');
-  await app.tapButton('clientEditor.skipReport');
+  await app.tapButton('clientEditor.firstReport');
+  await app.page.getByRole('dialog').getByRole('radio').first().click();
   await app.scrollBy(2000);
   await capture('dropped-report');
   await app.selectYearEndMonth(6);

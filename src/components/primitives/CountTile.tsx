@@ -18,7 +18,7 @@ export function CountTile({ label, count, countClassName }: CountTileProps): Rea
     <View
       accessible
       aria-label={`${label}: ${count}`}
-      className="min-w-[29%] shrink grow rounded-xl border border-border bg-surface px-2.5 pb-2 pt-1"
+      className="flex-1 rounded-xl border border-border bg-surface px-2.5 pb-2 pt-1"
     >
       <Text
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
