@@ -72,7 +72,6 @@ export function DeadlineRow({ deadline, onPress, onMarkFiled }: DeadlineRowProps
         </SplitRow>
         <Text className="font-strong text-subheading text-title">{clientCase.client.tradeName}</Text>
         <SplitRow>
-          {' '}
           <DeadlineDetails deadline={deadline} />
           {progress && (
             <View className="ml-auto flex-row items-center gap-1 self-end">
