@@ -47,3 +47,17 @@ test('empties the search box when the search is cleared', async ({ app, page }) 
 
   await expect(page.getByRole('textbox')).toHaveValue('');
 });
+
+test('selects a client that is added from a picker under the searched name', async ({ app }) => {
+  await app.open({ demo: 24 });
+  await app.openTab('calculate');
+  await app.tapButton('Fee quote');
+  await app.tapButton('Client');
+  await app.fillField('Search by name or number', 'Hinode Works');
+
+  await app.tapButton('Add client');
+  await app.selectYearEndMonth(3);
+  await app.tapButton('Save');
+
+  await expect(app.findButton('Client')).toContainText('Hinode Works');
+});

@@ -87,6 +87,7 @@ describe('self-check', () => {
 
     await fillNewClient();
     await tapButton('Save');
+    await screen.findByText('Self-check saved');
 
     const { clientCases, selfCheckResults } = await loadRecords();
     expect(selfCheckResults[0].clientId).toBe(clientCases[0].client.id);

@@ -65,11 +65,9 @@ export function ClientPickerSheet({
             icon="add"
             label={t('clientList.add')}
             onPress={() =>
-              dismissAndRun(() =>
-                navigation.navigate('ClientEditor', {
-                  pickerRequest: { clientId: newClientId, tradeName: query },
-                }),
-              )
+              navigation.navigate('ClientEditor', {
+                pickerRequest: { clientId: newClientId, tradeName: query },
+              })
             }
           />
         </TwoColumns>
