@@ -45,6 +45,8 @@
       #share-preview textarea {
         width: 100%;
         height: 50vh;
+        font-size: 14px;
+        outline: none;
       }
       #share-preview button {
         width: 100%;
