@@ -66,6 +66,11 @@ export function getNamedMonth(token: string): number {
   return MONTH_NAME_PATTERN.test(token) ? MONTH_ABBREVIATIONS.indexOf(token.slice(0, 3)) + 1 : 0;
 }
 
+/** Returns the number in `token`, the month that it names, or 0. */
+export function parseMonth(token: string): number {
+  return /^\d{1,2}$/.test(token) ? Number(token) : getNamedMonth(token);
+}
+
 /** Splits normalized text into its era and the numbers and month names that follow. */
 export function splitDateText(normalizedText: string): { era: Era | null; tokens: string[] } {
   const eraMatch = ERA_PATTERN.exec(normalizedText);
@@ -80,7 +85,7 @@ function buildDate(
   monthText: string,
   dayText: string,
 ): CellResult<CalendarDate> {
-  const month = /^\d{1,2}$/.test(monthText) ? Number(monthText) : getNamedMonth(monthText);
+  const month = parseMonth(monthText);
   if (!/^\d{1,4}$/.test(yearText) || month === 0 || !/^\d{1,2}$/.test(dayText))
     return { code: 'dateInvalid' };
   if (era === null && yearText.length <= 2) return { code: 'yearAmbiguous' };

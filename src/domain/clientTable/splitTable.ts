@@ -76,8 +76,8 @@ function buildTable(
   filledRows: readonly TableRow[],
   headerRowNumber: number,
   delimiter: string,
+  declaredRowCount: number | null,
 ): SplitTable | TableRefusal {
-  const declaredRowCount = sumDeclaredRowCounts(filledRows);
   let headers = filledRows.find(({ rowNumber }) => rowNumber === headerRowNumber)?.cells ?? [];
   const headerText = joinCells(headers);
   const otherRows = filledRows.filter(
@@ -91,10 +91,10 @@ function buildTable(
   if (rows.length > MAX_ROW_COUNT) return { code: 'tooManyRows' };
 
   // The rows of a second table would be skipped or misread. The row just above may group the headers.
-  const secondHeader = otherRows.find(
-    ({ rowNumber, cells }) => rowNumber !== headerRowNumber - 1 && isHeaderRow(cells),
-  );
-  if (secondHeader && declaredRowCount === null)
+  const secondHeader =
+    declaredRowCount === null &&
+    otherRows.find(({ rowNumber, cells }) => rowNumber !== headerRowNumber - 1 && isHeaderRow(cells));
+  if (secondHeader)
     return { code: 'secondHeader', rowNumber: Math.max(secondHeader.rowNumber, headerRowNumber) };
   if (rows.length === 0) return { code: 'noRows' };
 
@@ -114,9 +114,9 @@ export function splitTable(pastedText: string): SplitTable | TableRefusal {
   const { delimiter, rowIndex } = headerPosition;
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
   const filledRows = listFilledRows(data);
-  const isSharedRegister = sumDeclaredRowCounts(filledRows) !== null;
+  const declaredRowCount = sumDeclaredRowCounts(filledRows);
   // A stray quote merges the rows after it. In a shared register, an unclosed one is where it was cut off.
-  const quoteError = errors.find(({ code }) => code !== 'MissingQuotes' || !isSharedRegister);
+  const quoteError = errors.find(({ code }) => code !== 'MissingQuotes' || declaredRowCount === null);
   if (quoteError) return { code: 'unbalancedQuote', rowNumber: (quoteError.row ?? 0) + 1 };
-  return buildTable(filledRows, rowIndex + 1, delimiter);
+  return buildTable(filledRows, rowIndex + 1, delimiter, declaredRowCount);
 }

@@ -54,7 +54,7 @@ function matchTrade(words: readonly string[]): { tradeId: string; wordCount: num
   return undefined;
 }
 
-/** Reads trade ids. Abbreviations need a separator, since 消防 is not 消 and 防. */
+/** Reads trade ids. Abbreviations need a separator, since 建具 is not 建 and 具. */
 export function parseTrades(text: string): CellResult<string[]> {
   const words = splitWords(text).filter((word) => !LICENSE_TYPE_PATTERN.test(word));
   const normalizedWords = words.map(normalizeSearchText);

@@ -2,7 +2,7 @@ import { getDateParts, getMaxDaysInMonth, getMonthEnd } from '../calendarDate';
 import { isValidYearEnd } from '../fiscalPeriods';
 import type { FiscalYearEnd } from '../types';
 import type { CellResult } from './cellError';
-import { getNamedMonth, normalizeDateText, parseDate, splitDateText } from './dateCell';
+import { getNamedMonth, normalizeDateText, parseDate, parseMonth, splitDateText } from './dateCell';
 
 /** Words around a year-end that do not change its meaning, since a month alone means the month's end. */
 const FILLER_PATTERN = /^毎年|^end of |(?:の?\(?末日?\)?|[ -]end)?期?(?:決算|締め?|〆)?$/g;
@@ -20,10 +20,6 @@ const AMBIGUOUS_PATTERNS = [
   // Two months.
   /月.*月(?!末)/,
 ];
-
-function parseMonth(token: string): number {
-  return /^\d{1,2}$/.test(token) ? Number(token) : getNamedMonth(token);
-}
 
 function buildYearEnd(
   fiscalEndMonth: number,
