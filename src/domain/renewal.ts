@@ -52,7 +52,7 @@ export function getRenewalFilingWarning(
     : null;
 }
 
-function isCorrection(previousDate: CalendarDate, nextDate: CalendarDate): boolean {
+export function isLicenseDateCorrection(previousDate: CalendarDate, nextDate: CalendarDate): boolean {
   return (
     previousDate !== nextDate &&
     nextDate < addMonths(previousDate, 12) &&
@@ -83,12 +83,22 @@ function moveRenewalRecords(
 
 /**
  * Replaces the client of a case. Moving the license date by less than a year corrects the current term, so
- * its renewal mark and checklist move with it. A larger move starts another term.
+ * its renewal mark and checklist move with it. A larger move, or `isAnotherLicense`, starts another term.
  */
-export function replaceClient(clientCase: ClientCase, client: Client): ClientCase {
+export function replaceClient(
+  clientCase: ClientCase,
+  client: Client,
+  { isAnotherLicense } = { isAnotherLicense: false },
+): ClientCase {
   const previousDate = clientCase.client.licenseDate;
   const nextDate = client.licenseDate;
   const updatedCase = { ...clientCase, client };
-  if (previousDate === null || nextDate === null || !isCorrection(previousDate, nextDate)) return updatedCase;
+  if (
+    isAnotherLicense ||
+    previousDate === null ||
+    nextDate === null ||
+    !isLicenseDateCorrection(previousDate, nextDate)
+  )
+    return updatedCase;
   return moveRenewalRecords(updatedCase, getExpiryDate(previousDate), getExpiryDate(nextDate));
 }

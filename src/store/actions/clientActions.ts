@@ -35,10 +35,9 @@ export function createClientActions({
       commitRecords((records) => {
         const updatedAt = getTimestamp();
         if (findClientCase(records, clientId)) {
-          return updateClientCase(records, clientId, (clientCase) => {
-            const client = { ...clientCase.client, ...fields, updatedAt };
-            return options?.isAnotherLicense ? { ...clientCase, client } : replaceClient(clientCase, client);
-          });
+          return updateClientCase(records, clientId, (clientCase) =>
+            replaceClient(clientCase, { ...clientCase.client, ...fields, updatedAt }, options),
+          );
         }
         const newCase = createClientCase({ ...fields, id: clientId, createdAt: updatedAt, updatedAt });
         return { ...records, clientCases: [...records.clientCases, newCase] };

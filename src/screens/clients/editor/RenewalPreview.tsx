@@ -5,7 +5,7 @@ import { CheckboxRow } from '../../../components/fields/CheckboxRow';
 import { Notice } from '../../../components/primitives/Notice';
 import type { ClientDraft } from '../../../domain/clientDraft';
 import { getExpiryDate, getRenewalDueDate, getRenewedLicenseDate } from '../../../domain/deadlineRules';
-import { getLicenseTerm, replaceClient } from '../../../domain/renewal';
+import { getLicenseTerm, isLicenseDateCorrection, replaceClient } from '../../../domain/renewal';
 import type { ClientCase } from '../../../domain/types';
 import { useToday } from '../../../hooks/useAppStore';
 import type { Form } from '../../../hooks/useForm';
@@ -26,11 +26,12 @@ export function RenewalPreview({ form: { draft, updateDraft }, storedCase }: Ren
     return storedTerm && <Notice tone="warning" message={t('clientProfile.noLicenseDate')} />;
 
   const expiryDate = getExpiryDate(licenseDate);
-  const filedOn =
-    storedCase &&
-    getLicenseTerm(replaceClient(storedCase, { ...storedCase.client, licenseDate }))?.renewalFiledOn;
+  const editedCase =
+    storedCase && replaceClient(storedCase, { ...storedCase.client, licenseDate }, { isAnotherLicense });
   const movedFiledOn =
-    licenseDate !== storedTerm?.licenseDate && filedOn === storedTerm?.renewalFiledOn ? filedOn : null;
+    storedTerm && isLicenseDateCorrection(storedTerm.licenseDate, licenseDate)
+      ? storedTerm.renewalFiledOn
+      : null;
   const startsNextTerm = storedTerm && licenseDate === getRenewedLicenseDate(storedTerm.expiryDate);
 
   return (
@@ -41,7 +42,7 @@ export function RenewalPreview({ form: { draft, updateDraft }, storedCase }: Ren
       <DuePreview
         subject={t('clientEditor.renewalPreview', { date: formatCalendarDate(expiryDate) })}
         dueDate={getRenewalDueDate(expiryDate)}
-        filedOn={movedFiledOn && isAnotherLicense ? null : filedOn}
+        filedOn={editedCase && getLicenseTerm(editedCase)?.renewalFiledOn}
       />
       {movedFiledOn ? (
         <>
