@@ -42,7 +42,7 @@ export function SelfCheckScreen({ route }: RouteProps<'SelfCheck'>): ReactNode {
 
   const interviewId = useRecordId(route.params.interviewId);
   const results = useAppStore((state) => state.records.selfCheckResults);
-  const storedInterview = listInterviews(results).find(({ id }) => id === interviewId);
+  const [storedInterview] = listInterviews(results.filter((result) => result.interviewId === interviewId));
   const initialClient = useClientCase(storedInterview?.clientId ?? route.params.clientId)?.client;
   const {
     draft: answers,
