@@ -22,10 +22,10 @@ export function useFilingFlow(): FilingFlow {
   const isFiled = Boolean(deadline && currentCase && findFiledMark(currentCase, deadline));
 
   useEffect(() => {
-    if (!isFiled) return undefined;
+    if (isSheetOpen || deadline === null) return undefined;
     const timeoutId = setTimeout(() => setDeadline(null), ROW_EXIT_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [isFiled]);
+  }, [isSheetOpen, deadline]);
 
   function openSheet(selectedDeadline: Deadline): void {
     setDeadline(selectedDeadline);
